@@ -1,0 +1,29 @@
+import { revised, withEvent, type Person, type RecoveryLoan } from './recoveryLoan';
+
+export interface HandoverContext {
+  /** Null when the administrator or an import does it. */
+  user: Person | null;
+  now: Date;
+  newId: () => string;
+}
+
+export type AssignedLoan = Pick<RecoveryLoan, 'id' | 'assignee_id' | 'assignee_name' | 'recovery_actions' | 'events'>;
+
+/**
+ * Gives the loan and its planned actions to a recovery officer, and notes that in its history.
+ * Given to nobody, the loan is unassigned and its planned actions stay with whoever has them.
+ */
+export function handOver<Loan extends AssignedLoan>(loan: Loan, to: Person | null, context: HandoverContext): Loan {
+  const [to_id, to_name] = [to?.id ?? null, to?.full_name ?? null];
+  if (loan.assignee_id === to_id) return loan;
+  const recovery_actions = loan.recovery_actions.map((action) => {
+    if (!to || action.status !== 'planned' || action.assignee_id === to.id) return action;
+    const moved = { assignee_id: to.id, assignee_name: to.full_name, edited_version: action.edited_version };
+    return revised(action, moved, context.now);
+  });
+  return withEvent(
+    { ...loan, assignee_id: to_id, assignee_name: to_name, recovery_actions },
+    { kind: 'handover', from_id: loan.assignee_id, from_name: loan.assignee_name, to_id, to_name },
+    context,
+  );
+}
