@@ -177,6 +177,66 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_reversal" CHECK (("payments"."reversed_at" is null) = ("payments"."reversal_reason" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "loan_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"entry" bigserial NOT NULL,
+	"loan_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"actor_id" uuid,
+	"action_id" uuid,
+	"from_id" uuid,
+	"to_id" uuid,
+	"earlier_notes" text,
+	"earlier_outcome" text,
+	"reason" text,
+	CONSTRAINT "loan_events_kind" CHECK ("loan_events"."kind" in ('correction', 'handover', 'cancellation'))
+);
+--> statement-breakpoint
+CREATE TABLE "promises" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"entry" bigserial NOT NULL,
+	"loan_id" uuid NOT NULL,
+	"action_id" uuid NOT NULL,
+	"amount" numeric(15, 2) NOT NULL,
+	"due_on" date NOT NULL,
+	"made_on" date NOT NULL,
+	"made_at" timestamp(3) with time zone NOT NULL,
+	"made_by" uuid NOT NULL,
+	"earlier_payment_ids" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "promises_one_per_action" UNIQUE("action_id"),
+	CONSTRAINT "promises_terms" CHECK ("promises"."amount" > 0 and "promises"."due_on" >= "promises"."made_on")
+);
+--> statement-breakpoint
+CREATE TABLE "recovery_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"entry" bigserial NOT NULL,
+	"loan_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"planned_on" date NOT NULL,
+	"assignee_id" uuid NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"result" text,
+	"outcome" text,
+	"warnings" text[] DEFAULT '{}' NOT NULL,
+	"executed_at" timestamp(3) with time zone,
+	"executed_by" uuid,
+	"received_at" timestamp(3) with time zone,
+	"cancel_reason" text,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"edited_version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "recovery_actions_type" CHECK ("recovery_actions"."type" in ('call', 'visit', 'notice', 'restructure', 'legal')),
+	CONSTRAINT "recovery_actions_status" CHECK ("recovery_actions"."status" in ('planned', 'executed', 'cancelled')),
+	CONSTRAINT "recovery_actions_result" CHECK ("recovery_actions"."result" in ('promise_to_pay', 'no_answer', 'call_back', 'says_paid', 'refuses', 'hardship', 'dispute', 'wrong_number', 'not_at_home', 'address_not_found', 'deceased', 'delivered', 'not_delivered', 'agreed', 'declined', 'referred', 'filed', 'heard', 'judgment', 'enforcement', 'discontinued')),
+	CONSTRAINT "recovery_actions_execution" CHECK (num_nonnulls("recovery_actions"."outcome", "recovery_actions"."executed_at", "recovery_actions"."executed_by", "recovery_actions"."received_at") = case when "recovery_actions"."status" = 'executed' then 4 else 0 end),
+	CONSTRAINT "recovery_actions_cancellation" CHECK (("recovery_actions"."status" = 'cancelled') = ("recovery_actions"."cancel_reason" is not null))
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -191,6 +251,18 @@ ALTER TABLE "loans" ADD CONSTRAINT "loans_assignee_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "payments" ADD CONSTRAINT "payments_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_reversed_by_users_id_fk" FOREIGN KEY ("reversed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_events" ADD CONSTRAINT "loan_events_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_events" ADD CONSTRAINT "loan_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_events" ADD CONSTRAINT "loan_events_action_id_recovery_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."recovery_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_events" ADD CONSTRAINT "loan_events_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_events" ADD CONSTRAINT "loan_events_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promises" ADD CONSTRAINT "promises_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promises" ADD CONSTRAINT "promises_action_id_recovery_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."recovery_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promises" ADD CONSTRAINT "promises_made_by_users_id_fk" FOREIGN KEY ("made_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recovery_actions" ADD CONSTRAINT "recovery_actions_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recovery_actions" ADD CONSTRAINT "recovery_actions_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recovery_actions" ADD CONSTRAINT "recovery_actions_executed_by_users_id_fk" FOREIGN KEY ("executed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recovery_actions" ADD CONSTRAINT "recovery_actions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree (lower(btrim("email")));--> statement-breakpoint
@@ -217,4 +289,10 @@ CREATE INDEX "loans_by_number" ON "loans" USING btree ("number_key","id");--> st
 CREATE INDEX "loans_by_name" ON "loans" USING btree ("search_name","id");--> statement-breakpoint
 CREATE INDEX "loans_by_words" ON "loans" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "payments_by_loan" ON "payments" USING btree ("loan_id","paid_on");--> statement-breakpoint
-CREATE UNIQUE INDEX "payments_reference" ON "payments" USING btree ("loan_id",lower("reference")) WHERE "payments"."reversed_at" is null;
+CREATE UNIQUE INDEX "payments_reference" ON "payments" USING btree ("loan_id",lower("reference")) WHERE "payments"."reversed_at" is null;--> statement-breakpoint
+CREATE INDEX "loan_events_by_loan" ON "loan_events" USING btree ("loan_id");--> statement-breakpoint
+CREATE INDEX "promises_by_loan" ON "promises" USING btree ("loan_id");--> statement-breakpoint
+CREATE INDEX "promises_by_officer" ON "promises" USING btree ("made_by","due_on","loan_id");--> statement-breakpoint
+CREATE INDEX "recovery_actions_by_loan" ON "recovery_actions" USING btree ("loan_id");--> statement-breakpoint
+CREATE INDEX "recovery_actions_planned" ON "recovery_actions" USING btree ("assignee_id","loan_id") WHERE "recovery_actions"."status" = 'planned';--> statement-breakpoint
+CREATE INDEX "recovery_actions_executed" ON "recovery_actions" USING btree ("executed_by","executed_at","type") WHERE "recovery_actions"."executed_by" is not null;

@@ -57,3 +57,6 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER customers_refresh_loans AFTER UPDATE ON customers
 	FOR EACH ROW EXECUTE FUNCTION refresh_customer_loans();
+--> statement-breakpoint
+CREATE TRIGGER loan_events_append_only BEFORE UPDATE OR DELETE ON loan_events
+	FOR EACH ROW EXECUTE FUNCTION refuse_change();
