@@ -1,0 +1,3 @@
+import { runCommandLine } from './commands';
+
+void runCommandLine(process.argv);
