@@ -121,6 +121,24 @@ CREATE TABLE "customers" (
 	CONSTRAINT "customers_monthly_income" CHECK ("customers"."monthly_income" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "imported_customers" (
+	"customer_id" uuid PRIMARY KEY NOT NULL,
+	"fields" jsonb NOT NULL,
+	"version" integer NOT NULL,
+	"edited_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "imported_loans" (
+	"loan_id" uuid PRIMARY KEY NOT NULL,
+	"fields" jsonb NOT NULL,
+	"schedule_digest" text
+);
+--> statement-breakpoint
+CREATE TABLE "payment_aliases" (
+	"payment_id" uuid PRIMARY KEY NOT NULL,
+	"reference" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "installments" (
 	"loan_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
@@ -244,6 +262,9 @@ ALTER TABLE "approval_steps" ADD CONSTRAINT "approval_steps_application_id_appli
 ALTER TABLE "approval_steps" ADD CONSTRAINT "approval_steps_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collateral" ADD CONSTRAINT "collateral_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_customers" ADD CONSTRAINT "imported_customers_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_loans" ADD CONSTRAINT "imported_loans_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_aliases" ADD CONSTRAINT "payment_aliases_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "installments" ADD CONSTRAINT "installments_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
