@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import type { Read } from '@/hooks/data';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Loading, NotLoaded } from './Loaded';
+import { pageStyles, usePullToRefresh } from './page';
+
+interface Props<Item> {
+  list: Read<unknown> & { items: readonly Item[]; isLoadingMore?: boolean; loadMore?: () => void };
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  empty: EmptyStateProps;
+  /** A search box and filters. They stay in view, whatever the state of the list. */
+  header?: ReactNode;
+}
+
+/** A paged list with its loading, empty, error and offline states. Put it in a `<Screen scroll={false}>`. */
+export function DataList<Item>({ list, keyOf, renderItem, empty, header }: Props<Item>): ReactElement {
+  const refreshControl = usePullToRefresh(list.refetch);
+  return (
+    <>
+      {header ? <View style={[pageStyles.content, styles.header]}>{header}</View> : null}
+      <FlatList
+        data={list.items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => renderItem(item)}
+        ListEmptyComponent={list.status === 'ready' ? <EmptyState {...empty} /> : <NotLoaded read={list} />}
+        ListFooterComponent={list.isLoadingMore ? <Loading /> : null}
+        onEndReached={() => list.loadMore?.()}
+        refreshControl={refreshControl}
+        initialNumToRender={8}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[pageStyles.content, styles.rows, Boolean(header) && styles.belowHeader]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.md, paddingBottom: space.sm, gap: space.sm },
+  rows: { gap: 10 },
+  belowHeader: { paddingTop: space.xs },
+});

@@ -1,0 +1,59 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { colors } from '@/constants/theme';
+import { useToday } from '@/hooks/data';
+import { useFormat } from '@/hooks/useFormat';
+import { dayOfLocalDate, localDateOf } from '@/lib/i18n/localDate';
+import type { DateControlProps } from './controlProps';
+import { PickerButton } from './PickerButton';
+
+/** Opens a dialog on Android, and unfolds a calendar under the field on iOS. */
+export function DateControl({ label, value, min, max, invalid, onChange }: DateControlProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const [open, setOpen] = useState(false);
+  const shown = value ?? today;
+
+  const picker = {
+    mode: 'date',
+    value: localDateOf(shown),
+    minimumDate: min ? localDateOf(min) : undefined,
+    maximumDate: max ? localDateOf(max) : undefined,
+    onValueChange: (_event: unknown, date: Date) => {
+      setOpen(false);
+      onChange(dayOfLocalDate(date));
+    },
+  } as const;
+
+  function toggle(): void {
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
+    // The iOS calendar reports no tap on the day that it already highlights.
+    if (!value) onChange(shown);
+    setOpen(!open);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        text={value ? format.day(value) : t('choose')}
+        icon="calendar-outline"
+        invalid={invalid}
+        expanded={open}
+        onPress={toggle}
+      />
+      {open && (
+        <DateTimePicker
+          {...picker}
+          display="inline"
+          locale={i18n.language}
+          themeVariant="light"
+          accentColor={colors.primary}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space, type Tone } from '@/constants/theme';
+import { Text } from './Text';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+  testID?: string;
+}
+
+/** A row of `Figure` tiles. It wraps rather than cut a number. */
+export function Figures({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.figures}>{children}</View>;
+}
+
+export function Figure({ label, value, tone, testID }: FigureProps): ReactElement {
+  return (
+    <View style={styles.figure} accessible testID={testID}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="value" tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** A label and its value on one line. */
+export function Fact({ label, value, tone, testID }: FigureProps): ReactElement {
+  return (
+    <View style={styles.fact} accessible testID={testID}>
+      <Text tone="neutral">{label}</Text>
+      <Text variant="strong" tone={tone} selectable>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figure: {
+    flexGrow: 1,
+    minWidth: '28%',
+    maxWidth: '100%',
+    backgroundColor: colors.inset,
+    borderRadius: radius.tile,
+    paddingHorizontal: 10,
+    paddingVertical: space.sm,
+  },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

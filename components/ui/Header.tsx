@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, space } from '@/constants/theme';
+import { IconButton } from './Button';
+import { goBack } from './goBack';
+import { Row } from './Layout';
+import { PaneContext } from './pane';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  /** Shows the back arrow. Leave it out on a tab. */
+  back?: boolean;
+  /** Replaces the sync and settings buttons. Pass null for none. */
+  actions?: ReactNode;
+}
+
+export function Header({ title, back, actions }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const pane = useContext(PaneContext);
+  const isDetailPane = pane?.side === 'detail';
+  const showsBack = isDetailPane ? !pane.split : back;
+  const showsActions = isDetailPane || !pane?.split;
+
+  return (
+    <Row style={[styles.header, { paddingTop: top + space.sm }, showsBack && styles.besideBack]}>
+      {showsBack && (
+        <IconButton plain icon="arrow-back" label={t('back')} onPress={isDetailPane ? pane.close : goBack} />
+      )}
+      <Row grow style={styles.title}>
+        {title !== '' && (
+          <Text variant="title" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </Row>
+      {showsActions && actions}
+      {showsActions && actions === undefined && (
+        <>
+          <IconButton icon="person-circle-outline" label={t('settings')} onPress={() => router.navigate('/settings')} />
+        </>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.card, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  besideBack: { paddingLeft: space.xs },
+  title: { minHeight: layout.touch },
+});

@@ -1,0 +1,77 @@
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { useCallback, useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { colors, layout } from '@/constants/theme';
+import { EmptyState } from './EmptyState';
+import { PaneContext, type Pane } from './pane';
+import { Screen } from './Screen';
+
+interface Props {
+  /** The list's `Screen`. Its rows call `useListDetail().open`. */
+  children: ReactNode;
+  /** The record's `Screen`. */
+  renderDetail: (id: string) => ReactNode;
+  /** The record's own route is this path followed by its id. */
+  path: `/${string}`;
+  /** Shown beside the list until a record is chosen. */
+  placeholder: string;
+}
+
+/** A list beside its detail on a wide screen. Turning the device narrow keeps the open detail and its state. */
+export function ListDetail({ children, renderDetail, path, placeholder }: Props): ReactElement {
+  const split = useWindowDimensions().width >= layout.wide;
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const detailOnly = !split && selectedId !== null;
+
+  const panes = useMemo(() => {
+    const open = (id: string): void =>
+      split || selectedId ? setSelectedId(id) : router.push(`${path}/${id}` satisfies Href);
+    const shared = { split, selectedId, open, close: () => setSelectedId(null) };
+    return { list: { ...shared, side: 'list' }, detail: { ...shared, side: 'detail' } } as const;
+  }, [split, selectedId, path]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!detailOnly || Platform.OS !== 'android') return undefined;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        setSelectedId(null);
+        return true;
+      });
+      return () => listener.remove();
+    }, [detailOnly]),
+  );
+
+  return (
+    <View style={styles.panes}>
+      <View style={[split ? styles.list : styles.fill, detailOnly && styles.hidden]}>
+        <PaneContext value={panes.list}>{children}</PaneContext>
+      </View>
+      {(split || detailOnly) && (
+        <View key={selectedId} style={styles.fill}>
+          <PaneContext value={panes.detail}>
+            {selectedId ? (
+              renderDetail(selectedId)
+            ) : (
+              <Screen title="">
+                <EmptyState icon="reader-outline" title={placeholder} />
+              </Screen>
+            )}
+          </PaneContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function useListDetail(): Pane {
+  const pane = useContext(PaneContext);
+  if (!pane) throw new Error('useListDetail needs a ListDetail above it');
+  return pane;
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  list: { width: layout.listPane, borderRightWidth: 1, borderRightColor: colors.line },
+  hidden: { display: 'none' },
+});

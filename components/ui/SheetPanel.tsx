@@ -1,0 +1,90 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, radius, space } from '@/constants/theme';
+import { IconButton } from './Button';
+import { KeyboardInset } from './Keyboard';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** A request is under way: the sheet shows a spinner and cannot be closed. */
+  busy?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const ANIMATION = { duration: 220 };
+
+export function SheetPanel(props: SheetProps & { swipeToClose: boolean }): ReactElement {
+  const { title, subtitle, busy, swipeToClose, onClose, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <GestureHandlerRootView style={styles.scrim}>
+      <KeyboardInset style={styles.fill}>
+        <View style={styles.fill}>
+          <Pressable style={StyleSheet.absoluteFill} onPress={onClose} accessible={false} tabIndex={-1} aria-hidden />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION}
+            topInset={insets.top + space.xl}
+            enablePanDownToClose={swipeToClose}
+            enableContentPanningGesture={false}
+            onClose={onClose}
+            handleComponent={Handle}
+            backgroundComponent={null}
+            style={[styles.sheet, { marginHorizontal: Math.max(0, (width - layout.readable) / 2) }]}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Column style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+                <Row top>
+                  <Column gap="none" grow style={styles.heading}>
+                    <Text variant="display" role="heading">
+                      {title}
+                    </Text>
+                    {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+                  </Column>
+                  <IconButton plain icon="close" label={t('close')} onPress={onClose} />
+                </Row>
+                {children}
+              </Column>
+            </BottomSheetScrollView>
+            {busy && (
+              <View style={[StyleSheet.absoluteFill, styles.veil]}>
+                <ActivityIndicator size="large" color={colors.primary} aria-label={t('working')} />
+              </View>
+            )}
+          </BottomSheet>
+        </View>
+      </KeyboardInset>
+    </GestureHandlerRootView>
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  sheet: { backgroundColor: colors.card, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  handle: { alignItems: 'center', paddingTop: 10, paddingBottom: space.xs },
+  grip: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.lineStrong },
+  heading: { paddingTop: space.sm },
+  content: { paddingHorizontal: space.lg },
+  veil: { backgroundColor: colors.veil, alignItems: 'center', justifyContent: 'center' },
+});

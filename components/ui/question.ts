@@ -1,0 +1,8 @@
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** "Cancel" unless given. */
+  cancelLabel?: string;
+  destructive?: boolean;
+}

@@ -1,0 +1,2 @@
+/** Browsers stay still. */
+export const haptics = { tap: (): void => undefined, success: (): void => undefined };
