@@ -121,6 +121,34 @@ CREATE TABLE "customers" (
 	CONSTRAINT "customers_monthly_income" CHECK ("customers"."monthly_income" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "document_files" (
+	"document_id" uuid PRIMARY KEY NOT NULL,
+	"content" jsonb,
+	"pdf" bytea,
+	CONSTRAINT "document_files_content_or_pdf" CHECK (num_nonnulls("document_files"."content", "document_files"."pdf") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"entry" bigserial NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"reference" text NOT NULL,
+	"subject" text,
+	"application_id" uuid,
+	"customer_id" uuid,
+	"recovery_action_id" uuid,
+	"scope" jsonb,
+	"file_path" text NOT NULL,
+	"failure" jsonb,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"leased_until" timestamp(3) with time zone,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "documents_kind" CHECK ("documents"."kind" in ('memorandum', 'offer_letter', 'demand_notice', 'tat_report')),
+	CONSTRAINT "documents_status" CHECK ("documents"."status" in ('generating', 'ready', 'failed'))
+);
+--> statement-breakpoint
 CREATE TABLE "imported_customers" (
 	"customer_id" uuid PRIMARY KEY NOT NULL,
 	"fields" jsonb NOT NULL,
@@ -262,6 +290,11 @@ ALTER TABLE "approval_steps" ADD CONSTRAINT "approval_steps_application_id_appli
 ALTER TABLE "approval_steps" ADD CONSTRAINT "approval_steps_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collateral" ADD CONSTRAINT "collateral_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_files" ADD CONSTRAINT "document_files_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_recovery_action_id_recovery_actions_id_fk" FOREIGN KEY ("recovery_action_id") REFERENCES "public"."recovery_actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imported_customers" ADD CONSTRAINT "imported_customers_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imported_loans" ADD CONSTRAINT "imported_loans_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_aliases" ADD CONSTRAINT "payment_aliases_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +333,11 @@ CREATE UNIQUE INDEX "customers_by_entry" ON "customers" USING btree ("entry");--
 CREATE INDEX "customers_by_number" ON "customers" USING btree ("number_key","id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("search_name","id");--> statement-breakpoint
 CREATE INDEX "customers_by_words" ON "customers" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "documents_by_application" ON "documents" USING btree ("application_id","entry");--> statement-breakpoint
+CREATE INDEX "documents_by_customer" ON "documents" USING btree ("customer_id","entry");--> statement-breakpoint
+CREATE INDEX "documents_by_action" ON "documents" USING btree ("recovery_action_id","entry") WHERE "documents"."recovery_action_id" is not null;--> statement-breakpoint
+CREATE INDEX "documents_reports" ON "documents" USING btree ("entry") WHERE "documents"."kind" in ('tat_report');--> statement-breakpoint
+CREATE INDEX "documents_waiting" ON "documents" USING btree ("entry") WHERE "documents"."status" in ('generating');--> statement-breakpoint
 CREATE UNIQUE INDEX "loans_number" ON "loans" USING btree ("number");--> statement-breakpoint
 CREATE UNIQUE INDEX "loans_one_per_application" ON "loans" USING btree ("application_id") WHERE "loans"."application_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "loans_by_entry" ON "loans" USING btree ("entry");--> statement-breakpoint
