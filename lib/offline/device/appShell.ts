@@ -1,0 +1,2 @@
+/** An installed app already opens without a network. */
+export function keepAppOffline(): void {}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { applicationDetailSchema } from './applications';
+import { colleagueSchema } from './auth';
+import { customerDetailSchema } from './customers';
+import { defineEndpoint } from './endpoint';
+import { text } from './fields';
+import { loanDetailSchema } from './loans';
+
+/** The most loans, and the most applications, that one working set has. Each brings its customer. */
+export const MAX_WORKING_SET_LOANS = 600;
+export const MAX_WORKING_SET_APPLICATIONS = 200;
+const MAX_WORKING_SET_RECORDS = 2 * (MAX_WORKING_SET_LOANS + MAX_WORKING_SET_APPLICATIONS);
+
+const revisionSchema = z.string().meta({ description: 'Opaque; it changes whenever the record does' });
+
+export const syncRecordSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('loan'), revision: revisionSchema, data: loanDetailSchema }),
+  z.object({ kind: z.literal('application'), revision: revisionSchema, data: applicationDetailSchema }),
+  z.object({ kind: z.literal('customer'), revision: revisionSchema, data: customerDetailSchema }),
+]);
+export type SyncRecord = z.infer<typeof syncRecordSchema>;
+export type SyncKind = SyncRecord['kind'];
+
+export const memberKey = (kind: SyncKind, id: string): string => `${kind}/${id}`;
+
+export const workingSetSchema = z.object({
+  /** New or changed since `held`. */
+  records: z.array(syncRecordSchema),
+  /** The keys in `held` that are no longer the caller's. */
+  dropped: z.array(z.string()),
+  /** Changed records that did not fit. Ask again, with `held` brought up to date. */
+  remaining: z.number(),
+  /** False when the caller has more than a working set takes. */
+  is_complete: z.boolean(),
+  /** For recovery officers: whom an action can be given to. */
+  colleagues: z.array(colleagueSchema),
+});
+export type WorkingSetChanges = z.infer<typeof workingSetSchema>;
+
+export const syncEndpoints = {
+  syncWorkingSet: defineEndpoint({
+    method: 'POST',
+    path: '/sync/working-set',
+    summary: 'What changed in the records that the caller needs offline',
+    access: 'staff',
+    readOnly: true,
+    body: z.object({
+      /** The revision of each record that the device has, by `<kind>/<id>`. */
+      held: z
+        .record(text(60), text(200))
+        .refine((held) => Object.keys(held).length <= 2 * MAX_WORKING_SET_RECORDS, 'too_long')
+        .default({}),
+    }),
+    reply: workingSetSchema,
+  }),
+};
