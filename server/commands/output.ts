@@ -23,3 +23,8 @@ export function formatTable(header: string[], rows: string[][]): string {
 export function counted(count: number, noun: string): string {
   return `${formatDecimal(count, 'en')} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** For file names, such as 2026-01-31T093000Z. */
+export function timeStamp(time: Date): string {
+  return time.toISOString().replace(/:|\.\d+/g, '');
+}

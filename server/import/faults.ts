@@ -1,3 +1,4 @@
+import { printable } from '../commands/output';
 import { OperatorError } from '../operatorError';
 import { MAX_FAULTS } from './limits';
 
@@ -9,9 +10,9 @@ export interface Fault {
   cause: string;
 }
 
-function describeFault({ file, row, column, cause }: Fault): string {
+export function describeFault({ file, row, column, cause }: Fault): string {
   const place = [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
-  return `${place}: ${cause}`;
+  return printable(`${place}: ${cause}`);
 }
 
 export class ImportRefused extends OperatorError {

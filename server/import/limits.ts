@@ -11,4 +11,4 @@ export const MAX_FAULTS = 50;
 export const MAX_NUMBER_CHARACTERS = 64;
 /** Weekly installments for thirty years. */
 export const MAX_INSTALLMENTS = 1566;
-export const MAX_ROWS_PER_LOAN = 20_000;
+export const MAX_ROWS_PER_NUMBER = 20_000;

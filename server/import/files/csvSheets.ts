@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
+import { Duplex, pipeline } from 'node:stream';
+import { TextDecoderStream } from 'node:stream/web';
 import { CsvError, parse } from 'csv-parse';
 import { refuse } from '../faults';
 import { MAX_ROW_CHARACTERS } from '../limits';
@@ -30,8 +31,9 @@ async function* readRows(file: string, encoding: string, delimiter: string): Asy
     ltrim: true,
     max_record_size: MAX_ROW_CHARACTERS,
   });
+  const decoder = Duplex.fromWeb(new TextDecoderStream(encoding, { fatal: true }));
   // Every stage's error reaches the loop below through the parser.
-  pipeline(createReadStream(file), new TextDecoderStream(encoding, { fatal: true }), parser, () => {});
+  pipeline(createReadStream(file), decoder, parser, () => {});
   let row = 0;
   try {
     for await (const cells of parser) yield { row: ++row, cells };

@@ -2,8 +2,6 @@ import { isDay } from '@/shared/days';
 import type { Cell } from '../files/sheet';
 import { alternatives, shown, type Convention, type Reading } from './reading';
 
-export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
-
 const DATE_ORDER: Convention = {
   option: 'dateOrder',
   subject: 'different orders of day and month',

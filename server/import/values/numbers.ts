@@ -2,8 +2,6 @@ import { plainDecimal, type DecimalMark } from '@/shared/amountText';
 import type { Cell } from '../files/sheet';
 import { alternatives, shown, type CellReader, type Convention, type Reading } from './reading';
 
-export const DECIMAL_MARKS = ['point', 'comma'] as const;
-
 const DECIMAL_MARK: Convention = {
   option: 'decimalMark',
   subject: 'decimal points and decimal commas',

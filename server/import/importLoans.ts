@@ -1,0 +1,94 @@
+import { and, eq, not } from 'drizzle-orm';
+import { sumCents, toCents, type Money } from '@/shared/money';
+import type { Person } from '@/shared/recovery/recoveryLoan';
+import { users } from '../db/schema';
+import { emailKey } from '../users/storage';
+import type { Fault } from './faults';
+import { LoanWrites, type ResolvedPlan } from './loanWrites';
+import { hasNews, planLoan, type LoanPlan } from './plan/planLoan';
+import { compareSchedules } from './plan/suppliedSchedule';
+import type { Group } from './records';
+import type { ImportRun } from './run';
+import { customerIdsByNumber, loadLoans, lockLoans } from './storedLoans';
+import { addCounts, type Totals } from './totals';
+
+interface Directory {
+  customerIds: Map<string, string>;
+  officers: Map<string, Person>;
+}
+
+async function loadDirectory({ db }: ImportRun, customerNumbers: string[]): Promise<Directory> {
+  const officers = await db
+    .select({ id: users.id, email: users.email, full_name: users.full_name })
+    .from(users)
+    .where(and(eq(users.role, 'recovery'), not(users.disabled)));
+  return {
+    customerIds: await customerIdsByNumber(db, customerNumbers),
+    officers: new Map(officers.map(({ email, ...officer }) => [emailKey(email), officer])),
+  };
+}
+
+function resolve(group: Group, plan: LoanPlan, { customerIds, officers }: Directory): ResolvedPlan | Fault[] {
+  const place = group.loans[0]?.place ?? group.firstPlace;
+  const customerId = customerIds.get(plan.terms.customer_number);
+  if (!customerId) {
+    return [{ ...place, column: 'customer_number', cause: `There is no customer ${plan.terms.customer_number}.` }];
+  }
+  const email = plan.assigneeEmail;
+  const assignee = typeof email === 'string' ? officers.get(emailKey(email)) : email;
+  if (email && !assignee) {
+    const cause = `No enabled recovery officer has the e-mail ${email}. Add the account first, or empty the cell.`;
+    return [{ ...place, column: 'assignee_email', cause }];
+  }
+  return { ...plan, customerId, assignee };
+}
+
+function countBalances(totals: Totals, principal: Money, outstanding: Money): void {
+  totals.loans++;
+  totals.principal += toCents(principal);
+  totals.outstanding += toCents(outstanding);
+}
+
+export async function importLoans(run: ImportRun, groups: Group[]): Promise<void> {
+  const { db, totals, answers } = run;
+  const numbersOf = (list: Group[]): string[] => list.map(({ number }) => number);
+  const known = await loadLoans(db, numbersOf(groups));
+  const news = groups.filter((group) => {
+    const stored = known.get(group.number);
+    if (!stored || hasNews(group, stored, answers)) return true;
+    for (const kind of ['loans', 'installments', 'payments'] as const)
+      totals.rows[kind].unchanged += group[kind].length;
+    countBalances(totals, stored.principal, stored.outstanding);
+    return false;
+  });
+  if (news.length === 0) return;
+
+  // Only what is about to change is locked, so that staff can work on the rest meanwhile.
+  const locked = await lockLoans(db, numbersOf(news));
+  const directory = await loadDirectory(run, [
+    ...news.flatMap((group) => group.loans.map(({ fields }) => fields.customer_number)),
+    ...[...locked.values()].map(({ customer_number }) => customer_number),
+  ]);
+  const writes = new LoanWrites(run.now);
+  for (const group of news) {
+    const stored = locked.get(group.number);
+    const planned = planLoan(group, stored, answers, run.today);
+    const plan = Array.isArray(planned) ? planned : resolve(group, planned, directory);
+    if (Array.isArray(plan)) {
+      for (const fault of plan) run.faults.add(fault);
+      continue;
+    }
+    const { installments, outstanding } = plan.ledger;
+    totals.rows.loans[writes.add(group, plan, stored)] += group.loans.length;
+    if (plan.schedule === 'generated') totals.generatedInstallments += installments.length;
+    if (plan.schedule === 'supplied') {
+      addCounts(totals.rows.installments, compareSchedules(installments, stored?.installments ?? []));
+    }
+    const added = plan.payments.length;
+    addCounts(totals.rows.payments, { added, unchanged: group.payments.length - added });
+    totals.paid += sumCents(plan.payments, ({ amount }) => toCents(amount));
+    countBalances(totals, plan.terms.principal, outstanding);
+    for (const warning of plan.warnings) run.warn(warning);
+  }
+  await writes.save(db);
+}

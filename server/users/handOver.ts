@@ -1,0 +1,83 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { mayReceive } from '@/shared/applications/permissions';
+import { revised } from '@/shared/recovery/recoveryLoan';
+import type { Db } from '../db/database';
+import { applications, approvalSteps, loans, recoveryActions } from '../db/schema';
+import { lockLoan } from '../loans/storage';
+import { OperatorError } from '../operatorError';
+import { handOverLoan } from '../recovery/handover';
+import { loadActions } from '../recovery/records';
+import { saveChanges } from '../recovery/save';
+import type { Account } from './storage';
+
+export interface Handover {
+  applications: number;
+  loans: number;
+  /** What the receiver may not take, each with the reason. */
+  left: string[];
+}
+
+async function handOverApplications(db: Db, from: Account, to: Account, now: Date, done: Handover): Promise<void> {
+  const isOpen = inArray(applications.status, ['draft', 'returned', 'submitted', 'approved']);
+  const open = await db
+    .select({ id: applications.id, number: applications.number })
+    .from(applications)
+    .where(and(eq(applications.owner_id, from.id), isOpen))
+    .orderBy(applications.number)
+    .for('no key update');
+  for (const { id, number } of open) {
+    const steps = await db.select().from(approvalSteps).where(eq(approvalSteps.application_id, id));
+    if (to.role === 'recovery') done.left.push(`Application ${number}: a recovery officer takes no applications.`);
+    else if (!mayReceive(steps, to.id)) done.left.push(`Application ${number}: ${to.email} approved it.`);
+    else {
+      await db
+        .update(applications)
+        .set({ owner_id: to.id, version: sql`${applications.version} + 1`, updated_at: now.toISOString() })
+        .where(eq(applications.id, id));
+      done.applications++;
+    }
+  }
+}
+
+/** For actions that the leaver was to carry out on a loan of someone else's. */
+async function movePlannedActions(db: Db, loanId: string, from: Account, to: Account, now: Date): Promise<void> {
+  const { id, assignee_id } = await lockLoan(db, loanId);
+  const loan = { id, assignee_id, assignee_name: null, recovery_actions: await loadActions(db, [id]), events: [] };
+  const recovery_actions = loan.recovery_actions.map((action) =>
+    action.status === 'planned' && action.assignee_id === from.id
+      ? revised(action, { assignee_id: to.id, edited_version: action.edited_version }, now)
+      : action,
+  );
+  await saveChanges(db, loan, { ...loan, recovery_actions });
+}
+
+async function handOverLoans(db: Db, from: Account, to: Account, now: Date, done: Handover): Promise<void> {
+  // Closed loans too, since a reversal can reopen one.
+  const assigned = await db.select({ id: loans.id }).from(loans).where(eq(loans.assignee_id, from.id));
+  const withPlans = (): Promise<{ id: string }[]> =>
+    db
+      .selectDistinct({ id: recoveryActions.loan_id })
+      .from(recoveryActions)
+      .where(and(eq(recoveryActions.assignee_id, from.id), eq(recoveryActions.status, 'planned')));
+
+  if (to.role !== 'recovery') {
+    const { size } = new Set([...assigned, ...(await withPlans())].map(({ id }) => id));
+    if (size > 0) done.left.push(`Loans (${size}): only a recovery officer can take them.`);
+    return;
+  }
+  for (const { id } of assigned) await handOverLoan(db, id, to, { user: null, now });
+  for (const { id } of await withPlans()) await movePlannedActions(db, id, from, to, now);
+  done.loans = assigned.length;
+}
+
+/** Gives a leaver's open applications, loans and planned actions to a colleague, as far as the rules allow. */
+export async function handOverWork(db: Db, from: Account, to: Account, now: Date): Promise<Handover> {
+  if (from.id === to.id) throw new OperatorError('--from and --to name the same account.');
+  if (to.disabled) throw new OperatorError(`${to.email} is disabled.`);
+  const done: Handover = { applications: 0, loans: 0, left: [] };
+  await db.transaction(async (transaction) => {
+    await handOverApplications(transaction, from, to, now, done);
+    await handOverLoans(transaction, from, to, now, done);
+  });
+  return done;
+}
