@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { copyPdfViewerAssets } from './pdfViewerAssets';
+import { writeServiceWorker } from './serviceWorker';
 
 const COMPRESSIBLE = /\.(html|js|mjs|css|json|ttf|ico)$/;
 
@@ -11,6 +12,7 @@ const COMPRESSIBLE = /\.(html|js|mjs|css|json|ttf|ico)$/;
 export async function buildWeb(outDir: string): Promise<void> {
   exportApp(outDir);
   await copyPdfViewerAssets(outDir);
+  await writeServiceWorker(outDir);
   await precompress(outDir);
 }
 

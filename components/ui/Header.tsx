@@ -3,6 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncButton } from '@/components/sync/SyncButton';
 import { colors, layout, space } from '@/constants/theme';
 import { IconButton } from './Button';
 import { goBack } from './goBack';
@@ -41,6 +42,7 @@ export function Header({ title, back, actions }: HeaderProps): ReactElement {
       {showsActions && actions}
       {showsActions && actions === undefined && (
         <>
+          <SyncButton />
           <IconButton icon="person-circle-outline" label={t('settings')} onPress={() => router.navigate('/settings')} />
         </>
       )}

@@ -1,6 +1,7 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { colors, space } from '@/constants/theme';
 import type { Read } from '@/hooks/data';
 import { AboveTabBarContext } from './aboveTabBar';
@@ -15,10 +16,12 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a `DataList`. */
   scroll?: boolean;
+  /** When it changes, the content starts again from the top. */
+  contentKey?: string;
   children: ReactNode;
 }
 
-export function Screen({ read, footer, scroll = true, children, ...header }: Props): ReactElement {
+export function Screen({ read, footer, scroll = true, contentKey, children, ...header }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const homeBar = useContext(AboveTabBarContext) ? 0 : insets.bottom;
   const refreshControl = usePullToRefresh(read?.refetch);
@@ -26,8 +29,9 @@ export function Screen({ read, footer, scroll = true, children, ...header }: Pro
   return (
     <View style={[styles.screen, !footer && { paddingBottom: homeBar }]}>
       <Header {...header} />
+      <OfflineBanner read={read} />
       {scroll ? (
-        <FormScroll style={styles.fill} refreshControl={refreshControl}>
+        <FormScroll key={contentKey} style={styles.fill} refreshControl={refreshControl}>
           <View style={pageStyles.content}>{children}</View>
         </FormScroll>
       ) : (

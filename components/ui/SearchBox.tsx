@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, layout, space } from '@/constants/theme';
+import { storableText } from '@/shared/contract/fields';
 import { IconButton } from './Button';
 import { controlStyles } from './Field';
 import { Icon } from './Icon';
@@ -23,7 +24,7 @@ export function SearchBox({ label, onSearch }: Props): ReactElement {
   const search = useEffectEvent(onSearch);
 
   useEffect(() => {
-    const timer = setTimeout(() => search(text.trim()), text ? TYPING_PAUSE_MS : 0);
+    const timer = setTimeout(() => search(storableText(text).trim()), text ? TYPING_PAUSE_MS : 0);
     return () => clearTimeout(timer);
   }, [text]);
 

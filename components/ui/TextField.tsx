@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, layout, space } from '@/constants/theme';
+import { storableText } from '@/shared/contract/fields';
 import { Field, controlStyles, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
@@ -18,7 +19,7 @@ export function TextField({ label, error, hint, onChange, trailing, ...input }: 
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(storableText(text))}
           placeholderTextColor={colors.textMuted}
           style={[
             controlStyles.box,

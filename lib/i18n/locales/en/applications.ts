@@ -99,8 +99,6 @@ export const applications = {
   comment: 'Comment',
   optionalComment: 'Comment (optional)',
   disbursedOn: 'Disbursed on',
-  reload: 'Reload',
-  offlineNote: 'These actions need a connection',
   withdrawOffline: 'Withdraw needs a connection',
   withdrawUnsynced: 'Withdraw is available once the draft has synced',
   editor: {

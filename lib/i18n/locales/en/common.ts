@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   needsConnection: 'Needs a connection',
   noConnection: 'No connection',
+  reload: 'Reload',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',

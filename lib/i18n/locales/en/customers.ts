@@ -11,8 +11,6 @@ export const customers = {
   grade: 'Grade {{grade}}',
   ungraded: 'Not graded',
   notGiven: 'Not given',
-  gradeHint: '1 is the lowest risk and 10 the highest.',
-  reload: 'Reload',
   reloadText: 'Reloading brings in their changes and keeps yours.',
   fields: {
     name: 'Name',
@@ -24,9 +22,6 @@ export const customers = {
     monthly_income: 'Monthly income',
     risk_grade: 'Risk grade',
   },
-  identity: 'Identity',
-  contact: 'Contact (optional)',
-  credit: 'Credit profile (optional)',
   types: { individual: 'Individual', business: 'Business' },
   sectors: {
     Agriculture: 'Agriculture',
@@ -45,21 +40,19 @@ export const customers = {
   totalExposure: 'Total exposure',
   arrears: 'Arrears',
   newApplication: 'New application',
-  openSection: '{{section}}: {{total}}. View all',
-  viewAll: 'View all',
+  editOffline: 'Editing a customer needs a connection',
+  showAll: 'Show all {{total}}',
   sections: {
     applications: 'Applications',
     loans: 'Active loans',
+    pastLoans: 'Past loans',
     collateral: 'Collateral',
     recovery: 'Recovery actions',
-    documents: 'Documents',
   },
   none: {
     applications: 'No applications yet.',
     loans: 'No active loans. A loan starts when an approved application is disbursed.',
     collateral: 'No collateral. It is added in an application.',
     recovery: 'No recovery actions. They are added to overdue loans.',
-    documents: 'No documents. They are generated from an application.',
   },
-  pastLoans: 'Closed and written off',
 };

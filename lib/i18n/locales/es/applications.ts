@@ -101,8 +101,6 @@ export const applications: typeof english = {
   comment: 'Comentario',
   optionalComment: 'Comentario (opcional)',
   disbursedOn: 'Fecha de desembolso',
-  reload: 'Recargar',
-  offlineNote: 'Estas acciones requieren conexión',
   withdrawOffline: 'Retirar requiere conexión',
   withdrawUnsynced: 'Podrá retirarla cuando el borrador se sincronice',
   editor: {

@@ -12,6 +12,7 @@ export const common: typeof english = {
   loading: 'Cargando',
   needsConnection: 'Requiere conexión',
   noConnection: 'Sin conexión',
+  reload: 'Recargar',
   remove: 'Quitar',
   retry: 'Reintentar',
   save: 'Guardar',

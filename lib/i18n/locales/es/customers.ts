@@ -13,8 +13,6 @@ export const customers: typeof english = {
   grade: 'Grado {{grade}}',
   ungraded: 'Sin grado',
   notGiven: 'Sin indicar',
-  gradeHint: '1 es el riesgo más bajo y 10 el más alto.',
-  reload: 'Recargar',
   reloadText: 'Al recargar se traen sus cambios y se conservan los de usted.',
   fields: {
     name: 'Nombre',
@@ -26,9 +24,6 @@ export const customers: typeof english = {
     monthly_income: 'Ingresos mensuales',
     risk_grade: 'Grado de riesgo',
   },
-  identity: 'Identidad',
-  contact: 'Contacto (opcional)',
-  credit: 'Perfil crediticio (opcional)',
   types: { individual: 'Persona', business: 'Empresa' },
   sectors: {
     Agriculture: 'Agricultura',
@@ -47,21 +42,19 @@ export const customers: typeof english = {
   totalExposure: 'Exposición total',
   arrears: 'Atrasos',
   newApplication: 'Nueva solicitud',
-  openSection: '{{section}}: {{total}}. Ver todo',
-  viewAll: 'Ver todo',
+  editOffline: 'Editar un cliente requiere conexión',
+  showAll: 'Ver todo ({{total}})',
   sections: {
     applications: 'Solicitudes',
     loans: 'Préstamos activos',
+    pastLoans: 'Préstamos anteriores',
     collateral: 'Garantías',
     recovery: 'Gestiones de cobranza',
-    documents: 'Documentos',
   },
   none: {
     applications: 'Aún no hay solicitudes.',
     loans: 'No hay préstamos activos. Un préstamo nace al desembolsar una solicitud aprobada.',
     collateral: 'No hay garantías. Se añaden en una solicitud.',
     recovery: 'No hay gestiones de cobranza. Se añaden a los préstamos en mora.',
-    documents: 'No hay documentos. Se generan desde una solicitud.',
   },
-  pastLoans: 'Cerrados y castigados',
 };

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Figure, Figures } from '@/components/ui/Figures';
+import { TextLink } from '@/components/ui/TextLink';
+import { useFormat } from '@/hooks/useFormat';
+import type { Assessment } from '@/shared/applications/assessment';
+import type { ApplicationDetail } from '@/shared/contract/applications';
+import { toCents } from '@/shared/money';
+
+interface Props {
+  application: ApplicationDetail;
+  assessment: Assessment;
+}
+
+export function BorrowerCard({ application, assessment }: Props): ReactElement {
+  const { t } = useTranslation('applications');
+  const format = useFormat();
+  const { customer, customer_arrears } = application;
+  return (
+    <Card
+      title={t('borrower')}
+      trailing={<TextLink label={t('openCustomer')} onPress={() => router.push(`/customers/${customer.id}`)} />}
+    >
+      <Figures>
+        <Figure label={t('exposureNow')} value={format.money(assessment.exposure_now)} />
+        {assessment.exposure_after !== null && (
+          <Figure label={t('exposureAfter')} value={format.money(assessment.exposure_after)} />
+        )}
+      </Figures>
+      <Figures>
+        <Figure label={t('monthlyIncome')} value={format.money(customer.monthly_income)} />
+        <Figure
+          label={t('arrears')}
+          value={format.money(customer_arrears)}
+          tone={toCents(customer_arrears) > 0 ? 'danger' : undefined}
+        />
+      </Figures>
+    </Card>
+  );
+}

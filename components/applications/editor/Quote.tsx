@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Figure, Figures } from '@/components/ui/Figures';
+import { useFormat } from '@/hooks/useFormat';
+import { assess } from '@/shared/applications/assessment';
+import { requiredLevels } from '@/shared/applications/lifeCycle';
+import { isValidAmount } from '@/shared/applications/validation';
+import type { ApplicationDetail } from '@/shared/contract/applications';
+
+/** What the terms cost and how many must approve them, worked out as they are typed. */
+export function Quote({ draft }: { draft: ApplicationDetail }): ReactElement {
+  const { t } = useTranslation('applications');
+  const format = useFormat();
+  const { quote, income_share_pct } = assess(draft);
+  const levels = draft.amount !== null && isValidAmount(draft.amount) ? requiredLevels(draft.amount) : null;
+  return (
+    <>
+      <Figures>
+        <Figure label={t('installment')} value={format.money(quote?.installment ?? null)} testID="quote-installment" />
+        <Figure
+          label={t('totalInterest')}
+          value={format.money(quote?.total_interest ?? null)}
+          testID="quote-interest"
+        />
+      </Figures>
+      <Figures>
+        <Figure label={t('ofIncome')} value={format.percent(income_share_pct)} />
+        <Figure label={t('approvalLevels')} value={format.number(levels)} testID="quote-levels" />
+      </Figures>
+    </>
+  );
+}

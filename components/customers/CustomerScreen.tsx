@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApplicationRow } from '@/components/applications/ApplicationRow';
+import { CollateralRow } from '@/components/applications/CollateralRow';
+import { DocumentList } from '@/components/documents/DocumentList';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { useRead } from '@/hooks/data';
+import { useMayCall } from '@/hooks/useMayCall';
+import type { CustomerDetail } from '@/shared/contract/customers';
+import { CustomerActions } from './CustomerActions';
+import { CustomerHeader } from './CustomerHeader';
+import { Section } from './Section';
+
+const openApplication = (id: string): void => router.push(`/applications/${id}`);
+
+/** Customer 360. */
+export function CustomerScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('customers');
+  const read = useRead('getCustomer', { id });
+  const mayAct = useMayCall('createApplication');
+  return (
+    <Screen
+      title={read.data?.number ?? t('detailTitle')}
+      back
+      read={read}
+      footer={mayAct && read.data && <CustomerActions customer={read.data} />}
+    >
+      <Loaded read={read}>{(customer) => <Sections customer={customer} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Sections({ customer }: { customer: CustomerDetail }): ReactElement {
+  return (
+    <>
+      <CustomerHeader customer={customer} />
+      <Section
+        name="applications"
+        items={customer.applications}
+        renderItem={(item) => <ApplicationRow byNumber application={item} onPress={() => openApplication(item.id)} />}
+      />
+      <Section
+        name="collateral"
+        items={customer.collateral}
+        renderItem={(item) => <CollateralRow item={item} onPress={() => openApplication(item.application_id)} />}
+      />
+      <DocumentList documents={customer.documents} />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { DataList } from '@/components/ui/DataList';
+import { IconTile } from '@/components/ui/Icon';
+import { ListDetail, useListDetail } from '@/components/ui/ListDetail';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { useList } from '@/hooks/data';
+import { useMayCall } from '@/hooks/useMayCall';
+import { CustomerScreen } from './CustomerScreen';
+import { GradeBadge } from './GradeBadge';
+import { NewCustomerButton } from './NewCustomerButton';
+
+export function CustomersScreen(): ReactElement {
+  const { t } = useTranslation('customers');
+  return (
+    <ListDetail path="/customers" placeholder={t('choose')} renderDetail={(id) => <CustomerScreen id={id} />}>
+      <CustomerList />
+    </ListDetail>
+  );
+}
+
+function CustomerList(): ReactElement {
+  const { t } = useTranslation(['customers', 'common']);
+  const { open, selectedId } = useListDetail();
+  const mayCreate = useMayCall('createCustomer');
+  const [query, setQuery] = useState('');
+  const list = useList('listCustomers', { query: { q: query || undefined } });
+  return (
+    <Screen title={t('common:tabs.customers')} read={list} scroll={false} footer={mayCreate && <NewCustomerButton />}>
+      <DataList
+        list={list}
+        header={<SearchBox label={t('search')} onSearch={setQuery} />}
+        keyOf={(customer) => customer.id}
+        renderItem={({ id, name, type, number, national_id, risk_grade }) => (
+          <Card onPress={() => open(id)} selected={id === selectedId}>
+            <ListRow
+              leading={<IconTile name={type === 'business' ? 'business' : 'person'} />}
+              title={name}
+              subtitle={`${number} · ${national_id}`}
+              trailing={<GradeBadge grade={risk_grade} />}
+            />
+          </Card>
+        )}
+        empty={
+          query
+            ? { icon: 'search', title: t('noMatch', { query }), text: t('noMatchText') }
+            : { icon: 'people-outline', title: t('empty'), text: t('emptyText') }
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveTabBarContext } from '@/components/ui/aboveTabBar';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { colors, typography } from '@/constants/theme';
+import { useAccount } from '@/hooks/data';
+import type { Role } from '@/shared/contract/endpoint';
+
+interface Tab {
+  route: string;
+  title: 'home' | 'customers' | 'loans' | 'approvals' | 'reports' | 'recovery';
+  icons: readonly [idle: IconName, focused: IconName];
+  only?: Role;
+}
+
+const TABS: readonly Tab[] = [
+  { route: 'index', title: 'home', icons: ['home-outline', 'home'] },
+  { route: 'customers', title: 'customers', icons: ['people-outline', 'people'] },
+  { route: 'loans', title: 'loans', icons: ['wallet-outline', 'wallet'] },
+  { route: 'approvals', title: 'approvals', icons: ['checkmark-circle-outline', 'checkmark-circle'], only: 'approver' },
+  { route: 'reports', title: 'reports', icons: ['bar-chart-outline', 'bar-chart'], only: 'approver' },
+  { route: 'recovery', title: 'recovery', icons: ['flag-outline', 'flag'], only: 'recovery' },
+];
+
+const BAR_HEIGHT = 58;
+
+export function RoleTabs(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <AboveTabBarContext value>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: colors.primary,
+          tabBarInactiveTintColor: colors.textMuted,
+          tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+          tabBarLabelStyle: styles.label,
+          tabBarAllowFontScaling: false,
+        }}
+      >
+        {TABS.map(({ route, title, icons, only }) => (
+          <Tabs.Protected key={route} guard={!only || only === user.role}>
+            <Tabs.Screen
+              name={route}
+              options={{
+                title: t(`tabs.${title}`),
+                tabBarIcon: ({ focused }) => (
+                  <Icon name={icons[focused ? 1 : 0]} size={22} tone={focused ? 'primary' : 'neutral'} />
+                ),
+              }}
+            />
+          </Tabs.Protected>
+        ))}
+      </Tabs>
+    </AboveTabBarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.card, borderTopColor: colors.line },
+  label: { ...typography.badge, fontWeight: 'normal' },
+});

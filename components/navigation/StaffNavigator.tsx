@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { SessionWarning } from '@/components/sync/SessionWarning';
+import { preloadSheetPanel } from '@/components/ui/loadSheetPanel';
+import { useSession } from '@/hooks/data';
+import { stackOptions } from './stackOptions';
+
+/** Long enough for the first screen to have drawn. */
+const PRELOAD_AFTER_MS = 1500;
+
+/** Everything behind Sign-in. */
+export function StaffNavigator(): ReactElement | null {
+  const { user } = useSession();
+
+  useEffect(() => {
+    const timer = setTimeout(preloadSheetPanel, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  // The guard removes these screens a moment after the session ends, and they cannot draw without one.
+  if (!user) return null;
+  return (
+    <>
+      <Stack key={user.id} screenOptions={stackOptions} />
+      <SessionWarning />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { endpoints, type EndpointName } from '@/shared/contract';
+import { mayCall } from '@/shared/contract/endpoint';
+import { useAccount } from './data';
+
+/** Whether the user's role may make this call, by the same table that the server enforces. */
+export function useMayCall(name: EndpointName): boolean {
+  return mayCall(endpoints[name], useAccount().user.role);
+}
