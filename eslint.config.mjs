@@ -15,7 +15,9 @@ const forbiddenLayers = {
 };
 
 const layerRules = Object.entries(forbiddenLayers).map(([layer, others]) => {
-  const patterns = [{ regex: `^(@/|(\\.\\./)+)(${others.join('|')})/`, message: `${layer}/ must not import this layer.` }];
+  const patterns = [
+    { regex: `^(@/|(\\.\\./)+)(${others.join('|')})/`, message: `${layer}/ must not import this layer.` },
+  ];
   if (layer === 'shared') patterns.push({ regex: '^(node:|react|expo)', message: 'shared/ has no I/O and no React.' });
   return { files: [`${layer}/**`], ignores: tests, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 });

@@ -37,7 +37,10 @@ function readDecimal(text: string, language: Language, maxDecimals: number): Rea
   const plain = own ?? foreign;
   if (plain === null) return { ok: false, code: 'number_unreadable' };
   if (decimalsOf(plain) > maxDecimals) {
-    return { ok: false, code: foreign !== null && foreign !== plain ? 'number_ambiguous' : 'number_unreadable' };
+    return {
+      ok: false,
+      code: own !== null && foreign !== null && foreign !== own ? 'number_ambiguous' : 'number_unreadable',
+    };
   }
   if (Math.abs(Number(plain)) >= 10 ** MAX_WHOLE_DIGITS) return { ok: false, code: 'number_too_large' };
   return { ok: true, value: plain };

@@ -11,7 +11,10 @@ export type Instant = string;
 
 // UTC keeps the arithmetic clear of the device's zone.
 const toDate = (day: Day): Date => new UTCDateMini(Date.parse(day));
-const toDay = (date: Date): Day => date.toISOString().slice(0, 10);
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+// Several times faster than toISOString, which an import would call millions of times.
+const toDay = (date: Date): Day =>
+  `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 
 /** True for a date that exists, from 1900 to 2199. */
 export function isDay(text: string): boolean {

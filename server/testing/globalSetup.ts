@@ -1,1 +1,3 @@
-export default function setup() {}
+import { buildWorkers } from '../../scripts/buildServer';
+
+export default buildWorkers;

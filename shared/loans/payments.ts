@@ -1,5 +1,6 @@
 import type { Payment, PaymentInput } from '../contract/loans';
 import type { Day } from '../days';
+import type { MessageCode } from '../messages';
 import { fromCents, toCents, type Money } from '../money';
 import { conflict, invalid, Problem } from '../problem';
 import { unpaidCents } from './delinquency';
@@ -12,6 +13,11 @@ interface PaymentLedger extends Ledger {
 /** Receipt references are compared without case. */
 export function referenceKey(reference: string): string {
   return reference.toLowerCase();
+}
+
+export function paymentDateFault(paidOn: Day, disbursedOn: Day, today: Day): MessageCode | null {
+  if (paidOn > today) return 'payment_in_future';
+  return paidOn < disbursedOn ? 'payment_before_disbursement' : null;
 }
 
 function checkAmount(ledger: Ledger, input: PaymentInput, paidOn: Day): Money | Problem {
@@ -36,8 +42,8 @@ export function checkPayment(ledger: PaymentLedger, input: PaymentInput, today: 
   if (ledger.status !== 'active') return conflict('loan_not_active');
 
   const paidOn = input.paid_on ?? today;
-  if (paidOn > today) return invalid({ paid_on: 'payment_in_future' });
-  if (paidOn < ledger.disbursed_on) return invalid({ paid_on: 'payment_before_disbursement' });
+  const dateFault = paymentDateFault(paidOn, ledger.disbursed_on, today);
+  if (dateFault) return invalid({ paid_on: dateFault });
 
   const key = referenceKey(input.reference ?? '');
   if (standing.some((payment) => referenceKey(payment.reference) === key))

@@ -90,6 +90,11 @@ export function buildSchedule(terms: LoanTerms, disbursedOn: Day): ScheduleRow[]
   }));
 }
 
+/** The loan's id with the sequence number in its last digits. Random ids would be most of what a sync sends. */
+export function installmentId(loanId: string, seq: number): string {
+  return loanId.slice(0, -4) + seq.toString(16).padStart(4, '0');
+}
+
 export interface Quote {
   installment: Money;
   last_installment: Money;

@@ -1,0 +1,57 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { endpoints } from '@/shared/contract';
+import { notFound } from '@/shared/problem';
+import type { Context } from './context';
+import { dispatch } from './http/dispatch';
+import { errorReplies } from './http/errors';
+import { webApp } from './http/webApp';
+import { routes } from './routes';
+
+const METHODS = { GET: 'get', POST: 'post', PUT: 'put' } as const;
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      'font-src': ["'self'", 'data:'],
+      'img-src': ["'self'", 'data:', 'blob:'],
+      'style-src': ["'self'", "'unsafe-inline'"],
+      'worker-src': ["'self'"],
+      // It would break plain HTTP on loopback in Safari. In production the proxy in front speaks only TLS.
+      'upgrade-insecure-requests': null,
+    },
+  },
+  strictTransportSecurity: { includeSubDomains: false },
+});
+
+const notFoundReply: express.RequestHandler = (_request, _response, next) => next(notFound());
+
+function api(context: Context): express.Router {
+  const router = express.Router();
+  router.use(compression({ level: 4, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 3 } } }));
+  router.use((request, response, next) => {
+    // The time lets a phone correct its clock, and tells our reply from that of a Wi-Fi portal.
+    response.setHeader('X-Server-Time', context.clock().toISOString()).setHeader('Cache-Control', 'no-store');
+    if (context.log.isLevelEnabled('debug')) {
+      const { method, path } = request;
+      response.once('finish', () => context.log.debug({ method, path, status: response.statusCode }, 'Request'));
+    }
+    next();
+  });
+  for (const route of routes) {
+    const { method, path } = endpoints[route.name];
+    router[METHODS[method]](path, dispatch(context, route));
+  }
+  return router.use(notFoundReply);
+}
+
+/** `webDir` holds the browser build. Without it only the API is served. */
+export function createApp(context: Context, webDir?: string): express.Express {
+  const app = express().disable('etag').set('trust proxy', context.settings.trustProxy);
+  app.use(securityHeaders);
+  app.use('/api', api(context));
+  if (webDir) app.use(webApp(webDir));
+  return app.use(notFoundReply, errorReplies(context.log));
+}

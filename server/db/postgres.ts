@@ -1,0 +1,57 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Pool, type PoolClient } from 'pg';
+import { OperatorError } from '../operatorError';
+import { migrationsDir } from '../paths';
+import type { Database, Db } from './database';
+import { describeError } from './errors';
+import * as schema from './schema';
+
+const MIGRATION_LOCK = 4_271_001;
+const CONNECT_TIMEOUT_MS = 5000;
+
+async function migrateAlone(pool: Pool): Promise<void> {
+  const client = await pool.connect().catch((error: unknown) => {
+    throw new OperatorError(`Cannot connect to DATABASE_URL: ${describeError(error).message}`);
+  });
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), { migrationsFolder: migrationsDir });
+  } finally {
+    // Ending the connection frees the lock.
+    client.release(true);
+  }
+}
+
+export async function openPostgres(url: string): Promise<Database> {
+  const pool = new Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
+  // A lost connection fails the query on it, which is where it is reported. Unheard, these events would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => {
+    client.on('error', () => undefined);
+    // Dates are read as ISO text, and compiling a query costs more than running ours.
+    client.query('set datestyle to iso; set jit to off').catch(() => undefined);
+  });
+
+  try {
+    await migrateAlone(pool);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+
+  const db: Db = drizzle(pool, { schema });
+  const byClient = new WeakMap<PoolClient, Db>();
+  // Drizzle's own version leaks the connection when BEGIN fails, and forgets prepared queries between transactions.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const connection = byClient.get(client) ?? drizzle(client, { schema });
+      byClient.set(client, connection);
+      return await connection.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return { kind: 'postgres', client: pool, db, close: () => pool.end() };
+}

@@ -1,0 +1,40 @@
+import { relations } from 'drizzle-orm';
+import { users } from './accounts';
+import { applications, approvalSteps, collateral } from './applications';
+import { customers } from './customers';
+import { installments, loans, payments } from './loans';
+
+export const customerRelations = relations(customers, ({ many }) => ({
+  applications: many(applications),
+  loans: many(loans),
+}));
+
+export const applicationRelations = relations(applications, ({ one, many }) => ({
+  customer: one(customers, { fields: [applications.customer_id], references: [customers.id] }),
+  owner: one(users, { fields: [applications.owner_id], references: [users.id] }),
+  collateral: many(collateral),
+  steps: many(approvalSteps),
+}));
+
+export const collateralRelations = relations(collateral, ({ one }) => ({
+  application: one(applications, { fields: [collateral.application_id], references: [applications.id] }),
+}));
+
+export const stepRelations = relations(approvalSteps, ({ one }) => ({
+  application: one(applications, { fields: [approvalSteps.application_id], references: [applications.id] }),
+}));
+
+export const loanRelations = relations(loans, ({ one, many }) => ({
+  customer: one(customers, { fields: [loans.customer_id], references: [customers.id] }),
+  application: one(applications, { fields: [loans.application_id], references: [applications.id] }),
+  installments: many(installments),
+  payments: many(payments),
+}));
+
+export const installmentRelations = relations(installments, ({ one }) => ({
+  loan: one(loans, { fields: [installments.loan_id], references: [loans.id] }),
+}));
+
+export const paymentRelations = relations(payments, ({ one }) => ({
+  loan: one(loans, { fields: [payments.loan_id], references: [loans.id] }),
+}));

@@ -1,0 +1,30 @@
+import { promisify } from 'node:util';
+import express from 'express';
+import { Problem } from '@/shared/problem';
+
+const MEGABYTE = 1024 * 1024;
+
+export type BodyReader = (request: express.Request, response: express.Response) => Promise<Buffer>;
+
+/** Reads the bytes whatever their declared type: a body that was silently ignored would lose its comment or version. */
+export function bodyReader(limit = MEGABYTE): BodyReader {
+  const read = promisify(express.raw({ limit, type: () => true }));
+  return async (request, response) => {
+    try {
+      await read(request, response);
+    } catch (error) {
+      if ((error as { status?: number }).status !== 413) throw new Problem(400, 'body_unreadable');
+      throw new Problem(413, 'body_too_large', { params: { megabytes: Math.floor(limit / MEGABYTE) } });
+    }
+    return Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+  };
+}
+
+export function parseJson(bytes: Buffer): unknown {
+  if (bytes.length === 0) return {};
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    throw new Problem(400, 'body_unreadable');
+  }
+}

@@ -1,0 +1,49 @@
+import { asc, sql } from 'drizzle-orm';
+import type { LoanDetail } from '@/shared/contract/loans';
+import type { Day } from '@/shared/days';
+import { arrearsOf } from '@/shared/loans/delinquency';
+import { installmentId } from '@/shared/loans/schedule';
+import { withoutCustomerKeys } from '../customers/columns';
+import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
+import { collateral, installments, loans } from '../db/schema';
+import { found } from '../http/found';
+import { nestedPayments } from '../payments/columns';
+import { loadRecoveryRecords } from '../recovery/records';
+import { nameOf } from '../users/storage';
+import { withDpd, withoutLoanKeys } from './columns';
+
+// One statement, so that the balance, the schedule and the payments are of one moment.
+const findLoans = prepared('loan_details', (db) =>
+  db.query.loans.findMany({
+    where: sql`${loans.id} = any(${sql.placeholder('ids')})`,
+    columns: withoutLoanKeys,
+    extras: { assignee_name: nameOf(loans.assignee_id).as('assignee_name') },
+    with: {
+      customer: { columns: withoutCustomerKeys },
+      application: {
+        columns: { id: true },
+        with: { collateral: { columns: { position: false }, orderBy: asc(collateral.position) } },
+      },
+      installments: { columns: { loan_id: false }, orderBy: asc(installments.seq) },
+      payments: nestedPayments,
+    },
+  }),
+);
+
+/** In no particular order. Unknown ids are left out. */
+export async function loadLoanDetails(db: Db, ids: readonly string[], today: Day): Promise<LoanDetail[]> {
+  const rows = await findLoans(db).execute({ ids });
+  const recoveryOf = await loadRecoveryRecords(db, rows, today);
+  return rows.map(({ application, ...loan }) => ({
+    ...withDpd(loan, today),
+    ...recoveryOf(loan.id),
+    arrears: arrearsOf(loan.installments, today),
+    collateral: application?.collateral ?? [],
+    installments: loan.installments.map((row) => ({ id: installmentId(loan.id, row.seq), loan_id: loan.id, ...row })),
+  }));
+}
+
+export async function loadLoan(db: Db, id: string, today: Day): Promise<LoanDetail> {
+  return found(await loadLoanDetails(db, [id], today));
+}

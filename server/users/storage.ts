@@ -1,0 +1,40 @@
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { User } from '@/shared/contract/auth';
+import { hashPassword } from '../auth/passwords';
+import type { Db } from '../db/database';
+import { users } from '../db/schema';
+import { OperatorError } from '../operatorError';
+
+const { password_hash, disabled, ...publicColumns } = getTableColumns(users);
+
+export const userColumns = publicColumns;
+
+export type Account = typeof users.$inferSelect;
+export type NewUser = Pick<User, 'email' | 'full_name' | 'role'> & Partial<Pick<User, 'approval_limit' | 'branch'>>;
+
+export const emailKey = (email: string): string => email.trim().toLowerCase();
+
+export async function findAccount(db: Db, email: string): Promise<Account | undefined> {
+  const [account] = await db
+    .select()
+    .from(users)
+    .where(eq(sql`lower(btrim(${users.email}))`, emailKey(email)));
+  return account;
+}
+
+export async function createUser(db: Db, user: NewUser, password: string): Promise<User> {
+  const [created] = await db
+    .insert(users)
+    .values({ ...user, email: emailKey(user.email), password_hash: await hashPassword(password) })
+    .onConflictDoNothing()
+    .returning(userColumns);
+  if (!created) throw new OperatorError(`An account with the e-mail ${user.email} already exists.`);
+  return created;
+}
+
+/** The name of the user whose id is in `column`, for use in a select list. */
+export function nameOf<Name extends string | null = string | null>(column: AnyPgColumn): SQL<Name> {
+  // Nested once more, since Drizzle drops the table's name from a column at the top of a one-table select.
+  return sql<Name>`(select named.full_name from users named where named.id = ${sql`${column}`})`;
+}
