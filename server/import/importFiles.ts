@@ -27,7 +27,7 @@ export interface Reporter {
 
 const IMPORT_LOCK = 4_271_002;
 const CUSTOMERS_PER_BATCH = 2000;
-const ROWS_PER_LOAN_BATCH = 20_000;
+const ROWS_PER_LOAN_BATCH = 6000;
 /** Stands for a stored schedule, whose length is not known until it is read. */
 const TYPICAL_TERM = 60;
 
@@ -74,11 +74,8 @@ async function applyTables(
   }
   run.faults.refuseIfAny();
 
-  let loans = 0;
-  for await (const batch of staging.batches('loans', ROWS_PER_LOAN_BATCH, rowsAbout)) {
-    await importLoans(run, batch);
-    reporter.progress('Importing loans', (loans += batch.length));
-  }
+  const loanBatches = staging.batches('loans', ROWS_PER_LOAN_BATCH, rowsAbout);
+  await importLoans(run, loanBatches, (loans) => reporter.progress('Importing loans', loans));
   run.faults.refuseIfAny();
 }
 

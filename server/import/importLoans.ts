@@ -1,8 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { and, eq, not } from 'drizzle-orm';
 import { sumCents, toCents, type Money } from '@/shared/money';
 import type { Person } from '@/shared/recovery/recoveryLoan';
 import { users } from '../db/schema';
 import { emailKey } from '../users/storage';
+import { alongside } from './alongside';
 import type { Fault } from './faults';
 import { LoanWrites, type ResolvedPlan } from './loanWrites';
 import { hasNews, planLoan, type LoanPlan } from './plan/planLoan';
@@ -11,6 +13,8 @@ import type { Group } from './records';
 import type { ImportRun } from './run';
 import { customerIdsByNumber, loadLoans, lockLoans } from './storedLoans';
 import { addCounts, type Totals } from './totals';
+
+const LOAN_FILES = ['loans', 'installments', 'payments'] as const;
 
 interface Directory {
   customerIds: Map<string, string>;
@@ -49,30 +53,40 @@ function countBalances(totals: Totals, principal: Money, outstanding: Money): vo
   totals.outstanding += toCents(outstanding);
 }
 
-export async function importLoans(run: ImportRun, groups: Group[]): Promise<void> {
+interface Work {
+  news: Group[];
+  locked: Awaited<ReturnType<typeof lockLoans>>;
+  directory: Directory;
+}
+
+/** Counts the loans about which the files say nothing new, and locks only the others: staff can work on the rest. */
+async function findWork(run: ImportRun, groups: Group[]): Promise<Work> {
   const { db, totals, answers } = run;
   const numbersOf = (list: Group[]): string[] => list.map(({ number }) => number);
   const known = await loadLoans(db, numbersOf(groups));
   const news = groups.filter((group) => {
     const stored = known.get(group.number);
     if (!stored || hasNews(group, stored, answers)) return true;
-    for (const kind of ['loans', 'installments', 'payments'] as const)
-      totals.rows[kind].unchanged += group[kind].length;
+    for (const kind of LOAN_FILES) totals.rows[kind].unchanged += group[kind].length;
     countBalances(totals, stored.principal, stored.outstanding);
     return false;
   });
-  if (news.length === 0) return;
-
-  // Only what is about to change is locked, so that staff can work on the rest meanwhile.
   const locked = await lockLoans(db, numbersOf(news));
   const directory = await loadDirectory(run, [
     ...news.flatMap((group) => group.loans.map(({ fields }) => fields.customer_number)),
     ...[...locked.values()].map(({ customer_number }) => customer_number),
   ]);
+  return { news, locked, directory };
+}
+
+async function planWrites(run: ImportRun, { news, locked, directory }: Work): Promise<LoanWrites> {
+  const { totals } = run;
   const writes = new LoanWrites(run.now);
   for (const group of news) {
+    // Lets the previous batch's next statement leave for the database.
+    await setImmediate();
     const stored = locked.get(group.number);
-    const planned = planLoan(group, stored, answers, run.today);
+    const planned = planLoan(group, stored, run.answers, run.today);
     const plan = Array.isArray(planned) ? planned : resolve(group, planned, directory);
     if (Array.isArray(plan)) {
       for (const fault of plan) run.faults.add(fault);
@@ -90,5 +104,21 @@ export async function importLoans(run: ImportRun, groups: Group[]): Promise<void
     countBalances(totals, plan.terms.principal, outstanding);
     for (const warning of plan.warnings) run.warn(warning);
   }
-  await writes.save(db);
+  return writes;
+}
+
+/** Each batch is worked out while the database stores the one before. No loan is in two batches. */
+export async function importLoans(
+  run: ImportRun,
+  batches: AsyncIterable<Group[]>,
+  onProgress: (loans: number) => void,
+): Promise<void> {
+  let unsaved = new LoanWrites(run.now);
+  let count = 0;
+  for await (const groups of batches) {
+    const work = await findWork(run, groups);
+    unsaved = await alongside(unsaved.save(run.db), planWrites(run, work));
+    onProgress((count += groups.length));
+  }
+  await unsaved.save(run.db);
 }

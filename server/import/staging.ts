@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { readInBatches } from '../db/cursor';
 import type { Db } from '../db/database';
+import { alongside } from './alongside';
 import { refuse } from './faults';
 import type { Table } from './files/findTables';
 import type { FileRecord } from './files/readRecords';
@@ -21,13 +22,29 @@ interface Run {
 }
 
 const ROWS_PER_RUN = 100;
-const ROWS_PER_WRITE = 10_000;
-const RUNS_PER_READ = 500;
+const ROWS_PER_WRITE = 5000;
+const RUNS_PER_READ = 200;
 
 const subjectOf = (kind: FileKind): Subject => (kind === 'customers' ? 'customers' : 'loans');
 
 const fieldNames = ({ layout, header }: Table): string[] =>
   Object.keys(layout.columns).filter((name) => name !== layout.key && header.includes(name));
+
+async function nextRuns(table: Table, source: number, records: AsyncIterator<FileRecord>): Promise<Run[]> {
+  const names = fieldNames(table);
+  const runs: Run[] = [];
+  for (let count = 0; count < ROWS_PER_WRITE; count++) {
+    const { done, value: record } = await records.next();
+    if (done) break;
+    const number = String(record.values[table.layout.key]);
+    const packed: PackedRow = [record.row];
+    for (const name of names) packed.push(record.values[name] ?? null);
+    const run = runs.at(-1);
+    if (run?.number === number && run.rows.length < ROWS_PER_RUN) run.rows.push(packed);
+    else runs.push({ number, source, rows: [packed] });
+  }
+  return runs;
+}
 
 /**
  * Brings together the rows about each customer and each loan, whatever the order of files and rows.
@@ -48,26 +65,16 @@ export class Staging {
     return new Staging(transaction);
   }
 
-  async add(table: Table, records: AsyncIterable<FileRecord>, onProgress: (rows: number) => void): Promise<void> {
-    const { kind, key } = table.layout;
-    const names = fieldNames(table);
-    const source = this.sources.push({ file: table.sheet.name, kind, names }) - 1;
-    let runs: Run[] = [];
+  async add(table: Table, records: AsyncIterator<FileRecord>, onProgress: (rows: number) => void): Promise<void> {
+    const { kind } = table.layout;
+    const source = this.sources.push({ file: table.sheet.name, kind, names: fieldNames(table) }) - 1;
+    let runs = await nextRuns(table, source, records);
     let count = 0;
-    for await (const { row, values } of records) {
-      const number = String(values[key]);
-      const packed: PackedRow = [row, ...names.map((name) => values[name] ?? null)];
-      const run = runs.at(-1);
-      if (run?.number === number && run.rows.length < ROWS_PER_RUN) run.rows.push(packed);
-      else runs.push({ number, source, rows: [packed] });
-      if (++count % ROWS_PER_WRITE === 0) {
-        await this.write(subjectOf(kind), runs);
-        runs = [];
-        onProgress(count);
-      }
+    while (runs.length > 0) {
+      count += runs.reduce((total, { rows }) => total + rows.length, 0);
+      runs = await alongside(this.write(subjectOf(kind), runs), nextRuns(table, source, records));
+      onProgress(count);
     }
-    await this.write(subjectOf(kind), runs);
-    onProgress(count);
   }
 
   private async write(subject: Subject, runs: Run[]): Promise<void> {

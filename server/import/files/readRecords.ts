@@ -16,7 +16,7 @@ export interface FileRecord {
 
 const TOTALS_LABEL = /^\s*(?:grand |sub)?(?:totals?|totales|sum)\s*:?\s*$/i;
 
-const MAX_REMEMBERED_CELLS = 20_000;
+const MAX_REMEMBERED_CELLS = 2000;
 
 const isUnreadable = (value: Value | Unreadable): value is Unreadable => typeof value === 'object' && value !== null;
 

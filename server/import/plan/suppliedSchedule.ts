@@ -19,9 +19,12 @@ export function digestOf(ordered: Row<'installments'>[]): string {
 }
 
 export function scheduleFrom(ordered: Row<'installments'>[]): ScheduleRow[] {
-  return ordered.map(({ fields }) => ({
-    ...fields,
-    principal: fromCents(toCents(fields.amount) - toCents(fields.interest)),
+  return ordered.map(({ fields: { seq, due_date, amount, interest } }) => ({
+    seq,
+    due_date,
+    amount,
+    interest,
+    principal: fromCents(toCents(amount) - toCents(interest)),
   }));
 }
 

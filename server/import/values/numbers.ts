@@ -8,6 +8,8 @@ const DECIMAL_MARK: Convention = {
   advice: 'Add --decimal-mark point or --decimal-mark comma.',
 };
 
+/** Nearly every amount of a large file, so it is spared the slower reading. */
+const CLEAN_AMOUNT = /^\d+\.\d\d$/;
 const EXPONENT = /^\d(?:[.,]\d+)?e[+-]?\d{1,2}$/i;
 /** A spreadsheet keeps 15 digits; what follows them is binary noise. */
 const SPREADSHEET_DIGITS = 15;
@@ -52,6 +54,8 @@ export function amountReader(currency: string): CellReader {
     .find((part) => part.type === 'currency')?.value;
   const units = [currency, symbol ?? currency];
   return (cell) => {
+    if (typeof cell === 'string' && CLEAN_AMOUNT.test(cell))
+      return { convention: DECIMAL_MARK, values: { point: cell } };
     const text = bareNumber(cell, units);
     const point = decimalOf(text, '.');
     if (typeof cell !== 'string') return point ?? notANumber(cell, text);

@@ -24,7 +24,7 @@ describe('amounts', () => {
     ['0,125', '0.125'],
     [{ value: 0.1 + 0.2, format: '' }, '0.3'],
     [{ value: 1.234, format: '' }, '1.234'],
-  ])('reads %j as %s', (cell, value) => expect(meanings(readAmount(cell))).toEqual([value]));
+  ])('reads %j as %s', (cell, value) => expect(meanings(readAmount(cell)).map(Number)).toEqual([Number(value)]));
 
   it('keeps both meanings of one mark before three digits', () => {
     expect(readAmount('30,000').values).toEqual({ point: '30000', comma: '30' });
