@@ -86,6 +86,7 @@ export const assignmentSchema = z.object({
   /** The assignee that the caller saw, null for none. When it is sent, a loan that has moved since gives 409. */
   from_assignee_id: idSchema.nullish(),
 });
+export type AssignmentBody = z.output<typeof assignmentSchema>;
 
 const plannedStepSchema = recoveryActionSchema.pick({
   id: true,

@@ -1,4 +1,6 @@
-import { revised, withEvent, type Person, type RecoveryLoan } from './recoveryLoan';
+import type { AssignmentBody } from '../contract/recovery';
+import { conflict } from '../problem';
+import { officerFor, revised, withEvent, type Person, type RecoveryLoan, type WriteContext } from './recoveryLoan';
 
 export interface HandoverContext {
   /** Null when the administrator or an import does it. */
@@ -26,4 +28,14 @@ export function handOver<Loan extends AssignedLoan>(loan: Loan, to: Person | nul
     { kind: 'handover', from_id: loan.assignee_id, from_name: loan.assignee_name, to_id, to_name },
     context,
   );
+}
+
+/** A recovery officer takes a loan or hands it over. */
+export function assignLoan<Loan extends RecoveryLoan>(loan: Loan, body: AssignmentBody, context: WriteContext): Loan {
+  const to = officerFor(body.assignee_id, 'assignee_id', context);
+  if (loan.status !== 'active') throw conflict('loan_not_assignable', loan);
+  const expected = body.from_assignee_id;
+  const hasMoved = expected !== undefined && loan.assignee_id !== expected && loan.assignee_id !== to.id;
+  if (hasMoved) throw conflict('loan_assignee_changed', loan);
+  return handOver(loan, to, context);
 }

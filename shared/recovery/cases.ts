@@ -2,6 +2,7 @@ import type { Calendar } from '../calendar';
 import type { Customer } from '../contract/customerRecord';
 import type { LoanDetail } from '../contract/loans';
 import type { PlannedStep, WorkItem } from '../contract/recovery';
+import type { PromiseToPay } from '../contract/recoveryRecords';
 import { addDays, daysBetween, type Day } from '../days';
 import { dpdOf, isOverdue } from '../loans/delinquency';
 import { toCents } from '../money';
@@ -33,6 +34,8 @@ export interface RecoveryCase {
   /** Earliest first. */
   planned: PlannedStep[];
   hasUnansweredBreach: boolean;
+  /** Those that were kept, partly kept or broken. */
+  judgedPromises: Pick<PromiseToPay, 'made_by' | 'due_on' | 'status'>[];
 }
 
 export function caseOf(loan: CaseSource, today: Day, calendar: Calendar): RecoveryCase {
@@ -67,6 +70,9 @@ export function caseOf(loan: CaseSource, today: Day, calendar: Calendar): Recove
       .sort((a, b) => daysBetween(b.planned_on, a.planned_on))
       .map(({ id, type, planned_on, assignee_id, version }) => ({ id, type, planned_on, assignee_id, version })),
     hasUnansweredBreach: isBreached && (!last || calendar.dayOf(last.executed_at) <= promise.due_on),
+    judgedPromises: loan.promises
+      .filter(({ status }) => status !== 'open' && status !== 'replaced')
+      .map(({ made_by, due_on, status }) => ({ made_by, due_on, status })),
   };
 }
 

@@ -2,7 +2,13 @@ import type { Calendar } from '../calendar';
 import type { Institution } from '../contract/auth';
 import type { ContactStanding, RecoveryAction } from '../contract/recoveryRecords';
 import { addDays } from '../days';
-import { SENSITIVE_RESULTS, type ActionResult, type ActionType, type ContactWarning } from './vocabulary';
+import {
+  CONTACT_TYPES,
+  SENSITIVE_RESULTS,
+  type ActionResult,
+  type ActionType,
+  type ContactWarning,
+} from './vocabulary';
 
 export type ContactPolicy = Pick<Institution, 'contact_hours' | 'contact_cap'>;
 
@@ -12,7 +18,7 @@ const CALL_WINDOW_DAYS = 7;
 /** Nobody was reached, so what was said before still stands. */
 const UNREACHED: readonly (ActionResult | null)[] = ['no_answer', 'not_at_home', 'address_not_found'];
 
-export const isContact = (type: ActionType): boolean => type === 'call' || type === 'visit';
+export const isContact = (type: ActionType): boolean => CONTACT_TYPES.includes(type);
 
 /** The executed actions in the order in which they happened, which offline is not the order of arrival. */
 export function executedInOrder(actions: readonly RecoveryAction[]): ExecutedAction[] {

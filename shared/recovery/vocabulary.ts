@@ -1,6 +1,9 @@
 export const ACTION_TYPES = ['call', 'visit', 'notice', 'restructure', 'legal'] as const;
 export type ActionType = (typeof ACTION_TYPES)[number];
 
+/** The types that reach the borrower in person. */
+export const CONTACT_TYPES: readonly ActionType[] = ['call', 'visit'];
+
 export const ACTION_STATUSES = ['planned', 'executed', 'cancelled'] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
 
@@ -71,7 +74,7 @@ export type WorkList = (typeof WORK_LISTS)[number];
 export const WORK_REASONS = ['promise_broken', 'promise_due', 'action_missed', 'action_due', 'no_next_step'] as const;
 export type WorkReason = (typeof WORK_REASONS)[number];
 
-/** Unassigned loans are counted no further than this; the app shows it as "999+". */
+/** Lists are counted no further than this; the app shows it as "999+". */
 export const COUNT_CAP = 1000;
 export const MAX_PROMISE_DAYS = 30;
 export const MAX_BACKDATING_DAYS = 30;

@@ -1,0 +1,113 @@
+import { and, eq, exists, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import type { Day } from '@/shared/days';
+import { caseOf, type RecoveryCase } from '@/shared/recovery/cases';
+import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
+import { customers, loans, payments, promises, recoveryActions } from '../db/schema';
+import type { Scope } from '../http/route';
+import { arrearsOn, loanColumns } from '../loans/columns';
+import { byLoan, isAmongLoans, loadActionsAndPromises } from './records';
+
+export interface LoanStamp {
+  id: string;
+  revision: number;
+}
+
+export const stampColumns = { id: loans.id, revision: loans.revision };
+export const userId = sql.placeholder('userId');
+export const isOverdueToday: SQL | undefined = and(
+  sql`${loans.status} = 'active'`,
+  lt(loans.next_due_on, sql.placeholder('today')),
+);
+
+const loansOfOfficer = prepared('case_loans', (db) =>
+  union(
+    db
+      .select(stampColumns)
+      .from(loans)
+      .where(and(eq(loans.assignee_id, userId), isOverdueToday)),
+    db
+      .select(stampColumns)
+      .from(recoveryActions)
+      .innerJoin(loans, eq(loans.id, recoveryActions.loan_id))
+      .where(and(eq(recoveryActions.assignee_id, userId), sql`${recoveryActions.status} = 'planned'`, isOverdueToday)),
+  ),
+);
+
+/** The overdue loans that an officer works on: their own, and those with a planned action of theirs. */
+export function caseLoans(db: Db, officerId: string, today: Day): Promise<LoanStamp[]> {
+  return loansOfOfficer(db).execute({ userId: officerId, today });
+}
+
+const readLoans = prepared('case_sources', (db) =>
+  db
+    .select({ ...loanColumns, arrears: arrearsOn(sql.placeholder('today')), phone: customers.phone })
+    .from(loans)
+    .innerJoin(customers, eq(customers.id, loans.customer_id))
+    .where(isAmongLoans(loans.id)),
+);
+
+const readPaymentsSincePromises = prepared('case_payments', (db) => {
+  const { id, loan_id, amount, paid_on, recorded_at, reversed_at } = payments;
+  const earlierPromise = db
+    .select({ id: promises.id })
+    .from(promises)
+    .where(and(eq(promises.loan_id, loan_id), gte(paid_on, promises.made_on)));
+  return db
+    .select({ id, loan_id, amount, paid_on, recorded_at, reversed_at })
+    .from(payments)
+    .where(and(isAmongLoans(loan_id), isNull(reversed_at), exists(earlierPromise)));
+});
+
+interface KeptCase {
+  revision: number;
+  day: Day;
+  recoveryCase: RecoveryCase;
+}
+
+async function readCases({ db, today, calendar }: Scope, loanIds: readonly string[]): Promise<KeptCase[]> {
+  // The revision is read first. A write that lands between these queries then only costs another read.
+  const rows = await readLoans(db).execute({ loanIds, today });
+  const paymentsOf = byLoan(await readPaymentsSincePromises(db).execute({ loanIds }));
+  const paidLoans = rows.map(({ id }) => ({ id, payments: paymentsOf(id) }));
+  const workOf = await loadActionsAndPromises(db, paidLoans, today);
+  return rows.map(({ phone, ...loan }) => ({
+    revision: loan.revision,
+    day: today,
+    recoveryCase: caseOf({ ...loan, ...workOf(loan.id), customer: { phone } }, today, calendar),
+  }));
+}
+
+const MAX_KEPT_CASES = 20_000;
+const keptByDatabase = new WeakMap<Db, Map<string, KeptCase>>();
+
+/**
+ * The cases of these loans. A case is worked out once per day and revision of its loan, and then kept in memory.
+ * Every request reads the revisions afresh, so servers that share a database never answer from a stale one.
+ */
+export async function loadCases(scope: Scope, stamps: readonly LoanStamp[]): Promise<RecoveryCase[]> {
+  const kept = keptByDatabase.get(scope.db) ?? new Map<string, KeptCase>();
+  keptByDatabase.set(scope.db, kept);
+
+  const cases: RecoveryCase[] = [];
+  const changedIds: string[] = [];
+  for (const { id, revision } of stamps) {
+    const known = kept.get(id);
+    if (known?.revision === revision && known.day === scope.today) cases.push(known.recoveryCase);
+    else changedIds.push(id);
+  }
+  if (changedIds.length === 0) return cases;
+
+  for (const fresh of await readCases(scope, changedIds)) {
+    const { id } = fresh.recoveryCase.item;
+    kept.delete(id);
+    kept.set(id, fresh);
+    cases.push(fresh.recoveryCase);
+  }
+  for (const oldest of kept.keys()) {
+    if (kept.size <= MAX_KEPT_CASES) break;
+    kept.delete(oldest);
+  }
+  return cases;
+}

@@ -1,0 +1,111 @@
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { LoanEvent, PromiseToPay, RecoveryAction } from '@/shared/contract/recoveryRecords';
+import type { Day } from '@/shared/days';
+import { judgePromises, type LedgerPayment } from '@/shared/recovery/promises';
+import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
+import { loanEvents, promises, recoveryActions } from '../db/schema';
+import { found } from '../http/found';
+import { nameOf } from '../users/storage';
+
+function withoutEntry<Columns extends { entry: unknown }>({ entry, ...columns }: Columns): Omit<Columns, 'entry'> {
+  return columns;
+}
+
+const actionColumns = {
+  ...withoutEntry(getTableColumns(recoveryActions)),
+  assignee_name: nameOf<string>(recoveryActions.assignee_id),
+  executed_by_name: nameOf(recoveryActions.executed_by),
+  created_by_name: nameOf<string>(recoveryActions.created_by),
+};
+
+const promiseColumns = { ...withoutEntry(getTableColumns(promises)), made_by_name: nameOf<string>(promises.made_by) };
+
+const eventColumns = {
+  ...withoutEntry(getTableColumns(loanEvents)),
+  actor_name: nameOf(loanEvents.actor_id),
+  from_name: nameOf(loanEvents.from_id),
+  to_name: nameOf(loanEvents.to_id),
+};
+
+export const isAmongLoans = (column: AnyPgColumn): SQL => sql`${column} = any(${sql.placeholder('loanIds')}::uuid[])`;
+
+const actionsOfLoans = prepared('actions_of_loans', (db) =>
+  db
+    .select(actionColumns)
+    .from(recoveryActions)
+    .where(isAmongLoans(recoveryActions.loan_id))
+    .orderBy(recoveryActions.entry),
+);
+
+const promisesOfLoans = prepared('promises_of_loans', (db) =>
+  db.select(promiseColumns).from(promises).where(isAmongLoans(promises.loan_id)).orderBy(promises.entry),
+);
+
+const eventsOfLoans = prepared('events_of_loans', (db) =>
+  db.select(eventColumns).from(loanEvents).where(isAmongLoans(loanEvents.loan_id)).orderBy(loanEvents.entry),
+);
+
+const actionById = prepared('action_by_id', (db) =>
+  db
+    .select(actionColumns)
+    .from(recoveryActions)
+    .where(eq(recoveryActions.id, sql.placeholder('id'))),
+);
+
+export async function findAction(db: Db, id: string): Promise<RecoveryAction> {
+  return found(await actionById(db).execute({ id }));
+}
+
+/** Oldest first. */
+export function loadActions(db: Db, loanIds: readonly string[]): Promise<RecoveryAction[]> {
+  return actionsOfLoans(db).execute({ loanIds });
+}
+
+/** Sorts records by loan, and gives those of one loan in their order. */
+export function byLoan<Row extends { loan_id: string }>(rows: readonly Row[]): (loanId: string) => Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.loan_id);
+    if (group) group.push(row);
+    else groups.set(row.loan_id, [row]);
+  }
+  return (loanId) => groups.get(loanId) ?? [];
+}
+
+export interface RecoveryRecords {
+  recovery_actions: RecoveryAction[];
+  promises: PromiseToPay[];
+  events: LoanEvent[];
+}
+
+interface PaidLoan {
+  id: string;
+  payments: readonly LedgerPayment[];
+}
+
+/** Reads the actions and promises of many loans at once, and judges each loan's promises from its payments. */
+export async function loadActionsAndPromises(
+  db: Db,
+  loans: readonly PaidLoan[],
+  today: Day,
+): Promise<(loanId: string) => Omit<RecoveryRecords, 'events'>> {
+  const loanIds = loans.map(({ id }) => id);
+  const actions = await loadActions(db, loanIds);
+  const madeOf = byLoan(actions.length > 0 ? await promisesOfLoans(db).execute({ loanIds }) : []);
+  const promisesOf = byLoan(loans.flatMap(({ id, payments }) => judgePromises(madeOf(id), payments, today)));
+  const actionsOf = byLoan(actions);
+  return (loanId) => ({ recovery_actions: actionsOf(loanId), promises: promisesOf(loanId) });
+}
+
+/** The whole recovery history of many loans, in three queries at most. */
+export async function loadRecoveryRecords(
+  db: Db,
+  loans: readonly PaidLoan[],
+  today: Day,
+): Promise<(loanId: string) => RecoveryRecords> {
+  const workOf = await loadActionsAndPromises(db, loans, today);
+  const eventsOf = byLoan(await eventsOfLoans(db).execute({ loanIds: loans.map(({ id }) => id) }));
+  return (loanId) => ({ ...workOf(loanId), events: eventsOf(loanId) });
+}
