@@ -10,6 +10,9 @@ import * as schema from './schema';
 const MIGRATION_LOCK = 4_271_001;
 const CONNECT_TIMEOUT_MS = 5000;
 
+// A lost connection fails the query on it, which is where it is reported. Unheard, its event would end the process.
+const ignore = (): void => undefined;
+
 async function migrateAlone(pool: Pool): Promise<void> {
   const client = await pool.connect().catch((error: unknown) => {
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${describeError(error).message}`);
@@ -24,14 +27,17 @@ async function migrateAlone(pool: Pool): Promise<void> {
 }
 
 export async function openPostgres(url: string): Promise<Database> {
-  const pool = new Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
-  // A lost connection fails the query on it, which is where it is reported. Unheard, these events would end the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => {
-    client.on('error', () => undefined);
-    // Dates are read as ISO text, and compiling a query costs more than running ours.
-    client.query('set datestyle to iso; set jit to off').catch(() => undefined);
+  const pool = new Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    onConnect: async (client) => {
+      client.on('error', ignore);
+      // Dates are read as ISO text, and compiling a query costs more than running ours.
+      await client.query('set datestyle to iso; set jit to off');
+    },
   });
+  pool.on('error', ignore);
 
   try {
     await migrateAlone(pool);
