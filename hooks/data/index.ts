@@ -6,3 +6,11 @@ export { useList, type List, type ListName } from './useList';
 export { useOnlineWrite, type OnlineWrite } from './useOnlineWrite';
 export { useRead, type Read, type ReadOptions } from './useRead';
 export { useAccount, useCalendar, useClock, useOnline, useSession, useToday } from './useSession';
+export {
+  useHoldings,
+  useLastSync,
+  useOutbox,
+  useStorageProblem,
+  useSyncActions,
+  useSyncProgress,
+} from './useSyncStatus';

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo } from 'react';
 import { connection, UnreachableError } from '@/lib/api';
 import type { ReadRequest } from '@/lib/offline/cacheKeys';
+import { UNSENT_VERSION } from '@/lib/offline/outbox/write';
 import type { Workspace } from '@/lib/offline/workspace';
 import { updateSession } from '@/lib/session';
 import type { Call, EndpointName, Reply } from '@/shared/contract';
@@ -62,7 +63,8 @@ export function useRead<Name extends EndpointName>(
   const { view, missing } = useView(workspace, enabled ? request : null, conditions);
   const data = view?.data as Reply<Name> | undefined;
 
-  const isUnsent = view?.asOf === null && request.id !== undefined;
+  const isUnsent =
+    name === 'getApplication' && (data as Reply<'getApplication'> | undefined)?.version === UNSENT_VERSION;
   const isActive = enabled && isOnline && isFocused && !isUnsent;
   const {
     error,

@@ -11,7 +11,8 @@ import { detailKey } from './cacheKeys';
 import { blankDraft, changesOf, withChanges } from './drafts';
 import { Outbox } from './outbox/outbox';
 import { replay } from './outbox/replay';
-import { sendableOf, UNSENT_VERSION, writesAbout, type RecoveryWrite } from './outbox/write';
+import type { Replacement } from './outbox/resolution';
+import { sendableOf, UNSENT_VERSION, writesAbout, type RecoveryWrite, type Write } from './outbox/write';
 import type { Ports, TabMessage } from './ports';
 import { recoveryChangeOf, withRecoveryWrite, type Circumstances } from './recoveryChanges';
 import { Replies } from './replies';
@@ -111,6 +112,14 @@ export class Workspace {
     if (unsent?.refusal) throw new ApiError(unsent.refusal.status, unsent.refusal);
     if (unsent) throw failure ?? new UnreachableError();
     return this.outbox.latestVersion(recordId, versionRead);
+  }
+
+  /** Settles a parked write: with what takes its place, or with null to give it up. */
+  async resolve(write: Write, replacement: Replacement | null): Promise<void> {
+    const current = write.refusal?.current;
+    if (write.kind === 'draft' && current) await this.keepApplication(current as ApplicationDetail);
+    if (replacement) await this.outbox.replace(write.id, replacement.change, replacement.version);
+    else await this.outbox.discard(write.id);
   }
 
   get hasSendableWrites(): boolean {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { api, ApiError, connection, credentials } from '@/lib/api';
+import { wipeDownloads } from '@/lib/documents/wipeDownloads';
 import { tabs } from '@/lib/offline/device/tabs';
 import { createProcessLocks } from '@/lib/offline/store/processLocks';
 import type { Session, User } from '@/shared/contract/auth';
@@ -78,7 +79,7 @@ export function signIn(email: string, password: string): Promise<void> {
   });
 }
 
-/** Wipes the cache. Unsent work stays, for this user's next sign-in. */
+/** Wipes the cache and the downloads. Unsent work stays, for this user's next sign-in. */
 export function signOut(): Promise<void> {
   return inTurn(async () => {
     const { account } = sessionStore.getState();
@@ -88,7 +89,7 @@ export function signOut(): Promise<void> {
     await forgetSavedSession();
     tabs.announce({ topic: 'session' });
     leave(null);
-    await account?.workspace.cache.wipe();
+    await Promise.all([account?.workspace.cache.wipe(), wipeDownloads()]);
   });
 }
 

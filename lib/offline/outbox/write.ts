@@ -68,14 +68,14 @@ export function requestOf(write: Write): { id: string; body: object } {
   }
 }
 
+export function executionOf(change: Change): Call<'executeRecoveryAction'>['body'] {
+  if (change.name === 'executeRecoveryAction') return change.body;
+  return (change.name === 'addRecoveryAction' && change.body.execution) || undefined;
+}
+
 /** The records that a later write can depend on: the write's own, and the follow-up that it plans. */
 export function recordIdsOf(change: Change): string[] {
-  const followUp =
-    change.name === 'executeRecoveryAction'
-      ? change.body.follow_up
-      : change.name === 'addRecoveryAction'
-        ? change.body.execution?.follow_up
-        : null;
+  const followUp = executionOf(change)?.follow_up;
   return followUp?.id ? [change.record.id, followUp.id] : [change.record.id];
 }
 

@@ -47,9 +47,8 @@ export function worklistView(
   if (!latest || !(isWhole || isOffline)) return served;
 
   const loans = caseLoans(held);
-  const sources = loans.map((loan) => ({ ...loan, customer_phone: loan.customer.phone }));
   const own = buildWorklist(
-    sources,
+    loans,
     { list },
     { userId: circumstances.user.id, today, calendar: circumstances.calendar },
   );
