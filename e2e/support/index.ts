@@ -1,6 +1,8 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { test as base, expect, type Page } from '@playwright/test';
-import { startTestServer, type TestServer, type TestUser } from '@/server/testing';
+import type { startTestServer, TestServer, TestUser } from '@/server/testing';
+import { testServerBundle } from './globalSetup';
 
 export { expect };
 export * from './locators';
@@ -29,7 +31,11 @@ export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
   server: async ({ serverOptions }, provide) => {
-    const server = await startTestServer({ webDir, ticking: true, ...serverOptions });
+    const server = await createRequire(__filename)(testServerBundle).startTestServer({
+      webDir,
+      ticking: true,
+      ...serverOptions,
+    });
     await provide(server);
     await server.close();
   },
