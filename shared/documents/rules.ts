@@ -1,5 +1,5 @@
 import type { Application } from '../contract/applications';
-import type { ApplicationDocumentKind, DocumentKind } from '../contract/documents';
+import type { ApplicationDocumentKind, DocumentKind, DocumentRecord } from '../contract/documents';
 import type { Role } from '../contract/endpoint';
 import type { Loan } from '../contract/loans';
 import type { RecoveryAction } from '../contract/recoveryRecords';
@@ -49,3 +49,5 @@ export function noticeLetterRefusal(
   if (!isOverdue(loan, today)) return 'letter_needs_arrears';
   return (action.details.pay_by ?? today) < today ? 'letter_pay_by_passed' : null;
 }
+
+export const fileNameOf = ({ reference }: Pick<DocumentRecord, 'reference'>): string => `${reference}.pdf`;

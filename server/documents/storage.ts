@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { DocumentFailure, DocumentKind, DocumentRecord, DocumentRequest } from '@/shared/contract/documents';
+import type { Page, PageQuery } from '@/shared/contract/fields';
+import type { DocumentContent } from '@/shared/documents/content';
+import type { Issue } from '@/shared/documents/formats';
+import { referenceOf } from '@/shared/documents/rules';
+import { englishMessage } from '@/shared/messages';
+import { conflict, notFound } from '@/shared/problem';
+import type { Db } from '../db/database';
+import { readPage } from '../db/paging';
+import { prepared } from '../db/prepared';
+import { documentFiles, documents } from '../db/schema';
+import type { Scope } from '../http/route';
+import { nameOf } from '../users/storage';
+
+const { entry, attempts, leased_until, ...storedColumns } = getTableColumns(documents);
+const columns = { ...storedColumns, created_by_name: nameOf<string>(documents.created_by) };
+
+type Row = Omit<DocumentRecord, 'failure'> & { failure: DocumentFailure | null };
+
+const recordOf = ({ failure, ...row }: Row): DocumentRecord => ({
+  ...row,
+  failure: failure && { ...failure, message: englishMessage(failure.code, failure.params) },
+});
+
+const selectBy = (column: 'id' | 'application_id' | 'customer_id') =>
+  prepared(`documents_by_${column}`, (db) =>
+    db
+      .select(columns)
+      .from(documents)
+      .where(eq(documents[column], sql.placeholder(column)))
+      .orderBy(desc(documents.entry)),
+  );
+const [byId, byApplication, byCustomer] = [selectBy('id'), selectBy('application_id'), selectBy('customer_id')];
+
+export async function loadDocument(db: Db, id: string): Promise<DocumentRecord> {
+  const [row] = await byId(db).execute({ id });
+  if (!row) throw notFound();
+  return recordOf(row);
+}
+
+/** Newest first. */
+export async function listDocuments(
+  db: Db,
+  owner: { application_id: string } | { customer_id: string },
+): Promise<DocumentRecord[]> {
+  const query = 'application_id' in owner ? byApplication : byCustomer;
+  return (await query(db).execute(owner)).map(recordOf);
+}
+
+export async function pageOfDocuments(db: Db, query: PageQuery, where: SQL): Promise<Page<DocumentRecord>> {
+  const newestFirst = { where, keys: [documents.entry], descending: true };
+  const page = await readPage(db, query, { table: documents, columns }, [newestFirst]);
+  return { ...page, items: page.items.map(recordOf) };
+}
+
+/** Null until the document is ready. */
+export async function loadPdf(db: Db, id: string): Promise<Uint8Array | null> {
+  const [file] = await db
+    .select({ pdf: documentFiles.pdf })
+    .from(documentFiles)
+    .where(eq(documentFiles.document_id, id));
+  return file?.pdf ?? null;
+}
+
+type Subject = Partial<
+  Pick<DocumentRecord, 'subject' | 'application_id' | 'customer_id' | 'recovery_action_id' | 'scope'>
+>;
+
+/** A finished PDF, or the content to draw. The content is fixed here, so a document shows the data as of its request. */
+type Source = Uint8Array | ((issue: Issue) => DocumentContent);
+
+export async function addDocument(
+  { db, user, now, today, calendar, settings }: Scope,
+  { id = randomUUID(), language }: DocumentRequest,
+  about: Subject & { kind: DocumentKind },
+  source: Source,
+): Promise<DocumentRecord> {
+  const reference = referenceOf(about.kind, id);
+  const { name: institution, currency } = settings.institution;
+  const issue = { reference, language, institution, currency, today, calendar };
+  const file = typeof source === 'function' ? { content: source(issue) } : { pdf: source };
+  const status = file.pdf ? 'ready' : 'generating';
+  const added = await db
+    .insert(documents)
+    .values({
+      ...about,
+      id,
+      reference,
+      status,
+      file_path: `/documents/${id}/file`,
+      created_by: user.id,
+      created_at: now,
+    })
+    .onConflictDoNothing()
+    .returning({ id: documents.id });
+  if (added.length === 0) throw conflict('id_taken');
+  await db.insert(documentFiles).values({ document_id: id, ...file });
+  return loadDocument(db, id);
+}
+
+/** False when the document is not a failed one. */
+export async function requeueDocument(db: Db, id: string): Promise<boolean> {
+  const requeued = await db
+    .update(documents)
+    .set({ status: 'generating', failure: null, attempts: 0, leased_until: null })
+    .where(and(eq(documents.id, id), eq(documents.status, 'failed')))
+    .returning({ id: documents.id });
+  return requeued.length > 0;
+}
