@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DocumentRows } from '@/components/documents/DocumentRows';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { NotLoaded } from '@/components/ui/Loaded';
+import { Text } from '@/components/ui/Text';
+import { useList } from '@/hooks/data';
+
+const PAGE_SIZE = 10;
+
+export function PastExports(): ReactElement {
+  const { t } = useTranslation('reports');
+  const exports = useList('listTatExports', { query: { limit: PAGE_SIZE } });
+  return (
+    <Card title={t('pastExports')} testID="documents">
+      {exports.status !== 'ready' && <NotLoaded read={exports} />}
+      {exports.status === 'ready' && exports.items.length === 0 && <Text tone="neutral">{t('noExports')}</Text>}
+      <DocumentRows documents={exports.items} />
+      {exports.hasMore && (
+        <Button variant="plain" label={t('older')} busy={exports.isLoadingMore} onPress={exports.loadMore} />
+      )}
+    </Card>
+  );
+}

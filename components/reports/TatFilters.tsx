@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { DateField } from '@/components/ui/DateField';
+import { Row } from '@/components/ui/Layout';
+import { SelectField } from '@/components/ui/SelectField';
+import { useMessage } from '@/hooks/useErrorText';
+import { PRODUCTS } from '@/shared/contract/applications';
+import type { TatQuery } from '@/shared/contract/reports';
+import type { FieldCodes } from '@/shared/problem';
+
+interface Props {
+  scope: TatQuery;
+  errors: FieldCodes | null;
+  onChange: (scope: TatQuery) => void;
+}
+
+export function TatFilters({ scope, errors, onChange }: Props): ReactElement {
+  const { t } = useTranslation(['reports', 'common']);
+  const message = useMessage();
+  const products = PRODUCTS.map((value) => ({ value, label: t(`common:products.${value}`) }));
+  return (
+    <Card>
+      <Row wrap top>
+        {(['from', 'to'] as const).map((end) => (
+          <View key={end} style={styles.date}>
+            <DateField
+              label={t(end)}
+              value={scope[end]}
+              error={message(errors?.[end])}
+              onChange={(day) => onChange({ ...scope, [end]: day })}
+            />
+          </View>
+        ))}
+      </Row>
+      <SelectField
+        label={t('product')}
+        options={[{ value: 'all' as const, label: t('allProducts') }, ...products]}
+        value={scope.product ?? 'all'}
+        onChange={(product) => onChange({ ...scope, product: product === 'all' ? undefined : product })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 150 } });
