@@ -1,4 +1,4 @@
-import { and, eq, exists, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gte, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { Day } from '@/shared/days';
 import { caseOf, type RecoveryCase } from '@/shared/recovery/cases';
@@ -7,7 +7,7 @@ import { prepared } from '../db/prepared';
 import { customers, loans, payments, promises, recoveryActions } from '../db/schema';
 import type { Scope } from '../http/route';
 import { arrearsOn, loanColumns } from '../loans/columns';
-import { byLoan, isAmongLoans, loadActionsAndPromises } from './records';
+import { byLoan, isAmongLoans, loadPromises } from './records';
 
 export interface LoanStamp {
   id: string;
@@ -48,6 +48,15 @@ const readLoans = prepared('case_sources', (db) =>
     .where(isAmongLoans(loans.id)),
 );
 
+const readActions = prepared('case_actions', (db) => {
+  const { id, loan_id, type, status, planned_on, assignee_id, version, result, outcome, executed_at } = recoveryActions;
+  return db
+    .select({ id, loan_id, type, status, planned_on, assignee_id, version, result, outcome, executed_at })
+    .from(recoveryActions)
+    .where(and(isAmongLoans(loan_id), ne(status, 'cancelled')))
+    .orderBy(recoveryActions.entry);
+});
+
 const readPaymentsSincePromises = prepared('case_payments', (db) => {
   const { id, loan_id, amount, paid_on, recorded_at, reversed_at } = payments;
   const earlierPromise = db
@@ -71,11 +80,16 @@ async function readCases({ db, today, calendar }: Scope, loanIds: readonly strin
   const rows = await readLoans(db).execute({ loanIds, today });
   const paymentsOf = byLoan(await readPaymentsSincePromises(db).execute({ loanIds }));
   const paidLoans = rows.map(({ id }) => ({ id, payments: paymentsOf(id) }));
-  const workOf = await loadActionsAndPromises(db, paidLoans, today);
+  const promisesOf = byLoan(await loadPromises(db, paidLoans, today));
+  const actionsOf = byLoan(await readActions(db).execute({ loanIds }));
   return rows.map(({ phone, ...loan }) => ({
     revision: loan.revision,
     day: today,
-    recoveryCase: caseOf({ ...loan, ...workOf(loan.id), customer: { phone } }, today, calendar),
+    recoveryCase: caseOf(
+      { ...loan, customer: { phone }, recovery_actions: actionsOf(loan.id), promises: promisesOf(loan.id) },
+      today,
+      calendar,
+    ),
   }));
 }
 

@@ -85,18 +85,10 @@ interface PaidLoan {
   payments: readonly LedgerPayment[];
 }
 
-/** Reads the actions and promises of many loans at once, and judges each loan's promises from its payments. */
-export async function loadActionsAndPromises(
-  db: Db,
-  loans: readonly PaidLoan[],
-  today: Day,
-): Promise<(loanId: string) => Omit<RecoveryRecords, 'events'>> {
-  const loanIds = loans.map(({ id }) => id);
-  const actions = await loadActions(db, loanIds);
-  const madeOf = byLoan(actions.length > 0 ? await promisesOfLoans(db).execute({ loanIds }) : []);
-  const promisesOf = byLoan(loans.flatMap(({ id, payments }) => judgePromises(madeOf(id), payments, today)));
-  const actionsOf = byLoan(actions);
-  return (loanId) => ({ recovery_actions: actionsOf(loanId), promises: promisesOf(loanId) });
+/** The promises of many loans, each judged from its own loan's payments. */
+export async function loadPromises(db: Db, loans: readonly PaidLoan[], today: Day): Promise<PromiseToPay[]> {
+  const madeOf = byLoan(await promisesOfLoans(db).execute({ loanIds: loans.map(({ id }) => id) }));
+  return loans.flatMap(({ id, payments }) => judgePromises(madeOf(id), payments, today));
 }
 
 /** The whole recovery history of many loans, in three queries at most. */
@@ -105,7 +97,10 @@ export async function loadRecoveryRecords(
   loans: readonly PaidLoan[],
   today: Day,
 ): Promise<(loanId: string) => RecoveryRecords> {
-  const workOf = await loadActionsAndPromises(db, loans, today);
-  const eventsOf = byLoan(await eventsOfLoans(db).execute({ loanIds: loans.map(({ id }) => id) }));
-  return (loanId) => ({ ...workOf(loanId), events: eventsOf(loanId) });
+  const loanIds = loans.map(({ id }) => id);
+  const actions = await loadActions(db, loanIds);
+  const actionsOf = byLoan(actions);
+  const promisesOf = byLoan(actions.length > 0 ? await loadPromises(db, loans, today) : []);
+  const eventsOf = byLoan(await eventsOfLoans(db).execute({ loanIds }));
+  return (loanId) => ({ recovery_actions: actionsOf(loanId), promises: promisesOf(loanId), events: eventsOf(loanId) });
 }

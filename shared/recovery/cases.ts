@@ -2,11 +2,11 @@ import type { Calendar } from '../calendar';
 import type { Customer } from '../contract/customerRecord';
 import type { LoanDetail } from '../contract/loans';
 import type { PlannedStep, WorkItem } from '../contract/recovery';
-import type { PromiseToPay } from '../contract/recoveryRecords';
+import type { PromiseToPay, RecoveryAction } from '../contract/recoveryRecords';
 import { addDays, daysBetween, type Day } from '../days';
 import { dpdOf, isOverdue } from '../loans/delinquency';
 import { toCents } from '../money';
-import { contactStanding, executedInOrder } from './contact';
+import { contactStanding, executedInOrder, type ActionTrace } from './contact';
 import type { WorkReason } from './vocabulary';
 
 /** The part of a loan's detail that the work list reads, with its arrears and promises as of today. */
@@ -21,9 +21,11 @@ export type CaseSource = Pick<
   | 'next_due_on'
   | 'outstanding'
   | 'arrears'
-  | 'recovery_actions'
   | 'promises'
-> & { customer: Pick<Customer, 'phone'> };
+> & {
+  customer: Pick<Customer, 'phone'>;
+  recovery_actions: readonly (ActionTrace & PlannedStep & Pick<RecoveryAction, 'status'>)[];
+};
 
 /** A loan boiled down to what recovery officers' lists need. It holds for the whole of one day. */
 export interface RecoveryCase {
@@ -41,7 +43,9 @@ export interface RecoveryCase {
 export function caseOf(loan: CaseSource, today: Day, calendar: Calendar): RecoveryCase {
   const last = executedInOrder(loan.recovery_actions).at(-1);
   const promise = loan.promises.at(-1);
-  const isBreached = promise?.status === 'broken' || promise?.status === 'partly_kept';
+  const oldestDue = loan.next_due_on ?? today;
+  // Once all that was due by its date has been paid, a broken promise has no bearing on later arrears.
+  const isBreached = (promise?.status === 'broken' || promise?.status === 'partly_kept') && oldestDue <= promise.due_on;
   const endOfToday = new Date(calendar.startOf(addDays(today, 1)).getTime() - 1);
   return {
     item: {
@@ -64,7 +68,7 @@ export function caseOf(loan: CaseSource, today: Day, calendar: Calendar): Recove
     },
     isOverdue: isOverdue(loan, today),
     arrearsCents: toCents(loan.arrears),
-    oldestDue: loan.next_due_on ?? today,
+    oldestDue,
     planned: loan.recovery_actions
       .filter((action) => action.status === 'planned')
       .sort((a, b) => daysBetween(b.planned_on, a.planned_on))

@@ -1,7 +1,7 @@
 import type { Calendar } from '../calendar';
 import type { Institution } from '../contract/auth';
 import type { ContactStanding, RecoveryAction } from '../contract/recoveryRecords';
-import { addDays } from '../days';
+import { addDays, type Instant } from '../days';
 import {
   CONTACT_TYPES,
   SENSITIVE_RESULTS,
@@ -12,7 +12,8 @@ import {
 
 export type ContactPolicy = Pick<Institution, 'contact_hours' | 'contact_cap'>;
 
-export type ExecutedAction = RecoveryAction & { executed_at: string };
+export type ActionTrace = Pick<RecoveryAction, 'type' | 'result' | 'outcome' | 'executed_at'>;
+type ExecutedAction = ActionTrace & { executed_at: Instant };
 
 const CALL_WINDOW_DAYS = 7;
 /** Nobody was reached, so what was said before still stands. */
@@ -21,7 +22,7 @@ const UNREACHED: readonly (ActionResult | null)[] = ['no_answer', 'not_at_home',
 export const isContact = (type: ActionType): boolean => CONTACT_TYPES.includes(type);
 
 /** The executed actions in the order in which they happened, which offline is not the order of arrival. */
-export function executedInOrder(actions: readonly RecoveryAction[]): ExecutedAction[] {
+export function executedInOrder(actions: readonly ActionTrace[]): ExecutedAction[] {
   return actions
     .filter((action): action is ExecutedAction => action.executed_at !== null)
     .sort((a, b) => Date.parse(a.executed_at) - Date.parse(b.executed_at));
@@ -32,11 +33,11 @@ function unansweredRun(contacts: readonly ExecutedAction[]): number {
 }
 
 /** What a loan's actions up to `at` mean for the next contact. The window is that day and the six before. */
-export function contactStanding(actions: readonly RecoveryAction[], at: Date, calendar: Calendar): ContactStanding {
+export function contactStanding(actions: readonly ActionTrace[], at: Date, calendar: Calendar): ContactStanding {
   const executed = executedInOrder(actions).filter((action) => Date.parse(action.executed_at) <= at.getTime());
   const contacts = executed.filter((action) => isContact(action.type));
   const calls = contacts.filter((action) => action.type === 'call');
-  const windowStart = calls.length > 0 ? calendar.startOf(addDays(calendar.dayOf(at), 1 - CALL_WINDOW_DAYS)) : at;
+  const windowStart = calendar.startOf(addDays(calendar.dayOf(at), 1 - CALL_WINDOW_DAYS));
   const lastWord = contacts.filter((action) => !UNREACHED.includes(action.result)).at(-1)?.result;
   return {
     calls_in_7_days: calls.filter((action) => Date.parse(action.executed_at) >= windowStart.getTime()).length,

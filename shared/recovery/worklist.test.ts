@@ -70,6 +70,11 @@ describe('the work list', () => {
     expect(reasons([calledOn(TODAY)])).toEqual(['LN-1 no_next_step']);
   });
 
+  it('lets a broken promise rest once the arrears of its time are paid', () => {
+    const paidLate = pay(promise(loanOf(), earlier, '1000', '2027-03-19'), at(TODAY), '1000.00');
+    expect(reasons([paidLate], {}, rita, '2027-04-02')).toEqual(['LN-1 no_next_step']);
+  });
+
   it('shows a delegated action to the colleague, and to the loan’s officer once it is missed', () => {
     const loans = [plan('delegated', TODAY, { assignee_id: sam.id })];
     expect(reasons(loans, {}, sam)).toEqual(['delegated action_due']);
