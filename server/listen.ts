@@ -4,6 +4,7 @@ import { createApp } from './app';
 import type { Context } from './context';
 import { describeError } from './db/errors';
 import { startUpkeep } from './db/upkeep';
+import { checkDocumentSettings } from './documents/checkSettings';
 import { startDocumentJobs } from './documents/jobs';
 import { OperatorError } from './operatorError';
 
@@ -18,6 +19,7 @@ export interface RunningServer {
 
 /** Starts the HTTP server and the background work. */
 export async function listen(context: Context, webDir?: string): Promise<RunningServer> {
+  checkDocumentSettings(context.settings);
   const { host, port } = context.settings;
   const server = createApp(context, webDir).listen(port, host);
   await once(server, 'listening').catch((error: unknown) => {

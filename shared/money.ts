@@ -6,8 +6,10 @@ export type Money = string;
 
 /** Takes plain decimal text with at most two decimals. Works on the digits, so no float is involved. */
 export function toCents(money: Money): Cents {
-  const [whole = '', fraction = ''] = money.split('.');
-  return Number(whole + fraction.padEnd(2, '0')) + 0;
+  const point = money.indexOf('.');
+  const decimals = point < 0 ? 0 : money.length - point - 1;
+  // Adding 0 turns −0 into 0.
+  return Number(money.replace('.', '')) * 10 ** (2 - decimals) + 0;
 }
 
 export function fromCents(cents: Cents): Money {

@@ -109,12 +109,10 @@ export function replayLedger<Row extends ScheduleRow>(ledger: Ledger<Row>): Ledg
   const nextDue = accounts.find((account) => unpaidOf(account) > 0);
   const openStatus = ledger.status === 'written_off' ? 'written_off' : 'active';
   return {
-    installments: accounts.map(({ row, paid, waived, paidOn }) => ({
-      ...row,
-      paid_amount: fromCents(paid),
-      waived_amount: fromCents(waived),
-      paid_on: paidOn,
-    })),
+    // A spread followed by new keys is many times slower than this on Node 20.
+    installments: accounts.map(({ row, paid, waived, paidOn }) =>
+      Object.assign({}, row, { paid_amount: fromCents(paid), waived_amount: fromCents(waived), paid_on: paidOn }),
+    ),
     outstanding: fromCents(sumCents(accounts, unpaidPrincipalOf)),
     next_due_on: nextDue?.row.due_date ?? null,
     status: nextDue || openStatus === 'written_off' ? openStatus : 'closed',
