@@ -80,7 +80,7 @@ export const LOAN_STORIES: LoanStory[] = [
     paid: 2,
     dueAgo: 48,
     incidents: [
-      { ago: 12, did: 'call', result: 'promise_to_pay', promise: { amount: '500.00', inDays: 4 } },
+      { ago: 12, did: 'call', result: 'promise_to_pay', promise: { amount: '500.00', inDays: 4 }, dropFollowUp: true },
       { ago: 9, pays: '500.00' },
       {
         ago: 2,
@@ -111,7 +111,13 @@ export const LOAN_STORIES: LoanStory[] = [
     dueAgo: 128,
     incidents: [
       { ago: 60, did: 'call', result: 'refuses', outcome: 'Will not pay until a client pays them.' },
-      { ago: 59, did: 'notice', result: 'delivered', details: { stage: 'final', sent_by: 'courier' } },
+      {
+        ago: 59,
+        did: 'notice',
+        result: 'delivered',
+        details: { stage: 'final', sent_by: 'courier' },
+        dropFollowUp: true,
+      },
       { ago: 20, did: 'legal', result: 'filed', details: { counsel: 'Example & Partners', case_number: 'DEMO-114' } },
     ],
   },
