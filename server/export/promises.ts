@@ -4,7 +4,7 @@ import { readInBatches } from '../db/cursor';
 import type { Db } from '../db/database';
 import { loans, payments, promises, recoveryActions, users } from '../db/schema';
 import { isAnyOf } from '../db/bulk';
-import { byLoan, loadActionsAndPromises } from '../recovery/records';
+import { byLoan, loadPromises } from '../recovery/records';
 
 export const PROMISE_COLUMNS = [
   'loan_number',
@@ -36,17 +36,16 @@ export async function* promiseRows(db: Db, since: { day: Day; instant: Instant }
     order by ${loans.entry}`;
 
   for await (const batch of readInBatches<{ id: string; number: string }>(db, affectedLoans, LOANS_PER_READ)) {
-    const ids = batch.map(({ id }) => id);
-    const paymentsOf = byLoan(await db.select().from(payments).where(isAnyOf(payments.loan_id, ids)));
-    const recordsOf = await loadActionsAndPromises(
-      db,
-      ids.map((id) => ({ id, payments: paymentsOf(id) })),
-      today,
+    const numbers = new Map(batch.map(({ id, number }) => [id, number]));
+    const paymentsOf = byLoan(
+      await db
+        .select()
+        .from(payments)
+        .where(isAnyOf(payments.loan_id, [...numbers.keys()])),
     );
-    for (const { id, number } of batch) {
-      for (const promise of recordsOf(id).promises) {
-        yield { ...promise, loan_number: number, made_by: emails.get(promise.made_by) };
-      }
+    const paidLoans = batch.map(({ id }) => ({ id, payments: paymentsOf(id) }));
+    for (const promise of await loadPromises(db, paidLoans, today)) {
+      yield { ...promise, loan_number: numbers.get(promise.loan_id), made_by: emails.get(promise.made_by) };
     }
   }
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { isValidAmount, isValidRate, isValidTerm } from '@/shared/applications/validation';
+import { signInSchema } from '@/shared/contract/auth';
 import { CUSTOMER_TYPES, customerFieldsSchema } from '@/shared/contract/customerRecord';
 import { moneyInput, positiveMoneyInput, rateInput, requiredText, wholeNumberInput } from '@/shared/contract/fields';
 import { LOAN_STATUSES, paymentReferenceInput } from '@/shared/contract/loans';
@@ -79,7 +80,7 @@ export function layoutsFor(currency: string): Layout[] {
         term_months: column(readCount, wholeNumberInput.refine(isValidTerm, 'term_range')),
         disbursed_on: day,
         status: optional(column(choiceReader(LOAN_STATUSES))),
-        assignee_email: optional(column(readText)),
+        assignee_email: optional(column(readText, signInSchema.shape.email.toLowerCase())),
       },
     },
     {

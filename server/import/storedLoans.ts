@@ -28,7 +28,7 @@ export async function loadLoans(db: Db, numbers: string[]): Promise<Map<string, 
       ...{ id, number, application_id, principal, rate_pct, term_months, disbursed_on, status, outstanding },
       customer_number: customers.number,
       assignee_id: loans.assignee_id,
-      assignee_email: sql<string | null>`btrim(${users.email})`,
+      assignee_email: sql<string | null>`lower(btrim(${users.email}))`,
       lastImported: importedLoans.fields,
       scheduleDigest: importedLoans.schedule_digest,
     })

@@ -10,6 +10,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 
 const CSV_CAUSES: Record<string, string> = {
   CSV_MAX_RECORD_SIZE: `The row is longer than ${MAX_ROW_CHARACTERS} characters, or a quote in it is never closed.`,
+  CSV_NON_TRIMABLE_CHAR_AFTER_CLOSING_QUOTE:
+    'A quote is never closed, or text follows it. Inside quotes, write a quote as "".',
   CSV_QUOTE_NOT_CLOSED: 'A quote is opened and never closed.',
 };
 
@@ -28,7 +30,7 @@ async function* readRows(file: string, encoding: string, delimiter: string): Asy
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
-    ltrim: true,
+    trim: true,
     max_record_size: MAX_ROW_CHARACTERS,
   });
   const decoder = Duplex.fromWeb(new TextDecoderStream(encoding, { fatal: true }));

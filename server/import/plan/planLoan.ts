@@ -100,7 +100,7 @@ function withSettlement(ledger: Ledger, added: NewPayment[]): NewPayment[] {
 
 function assigneeChange(changed: Partial<LoanFields>, stored: StoredLoan | undefined): string | null | undefined {
   // An emptied cell takes back what the file gave, not what someone has been given in the app since.
-  const isStillFiled = stored?.assignee_email?.toLowerCase() === stored?.lastImported?.assignee_email?.toLowerCase();
+  const isStillFiled = stored?.assignee_email === stored?.lastImported?.assignee_email;
   return changed.assignee_email === null && !isStillFiled ? undefined : changed.assignee_email;
 }
 
