@@ -3,6 +3,7 @@ import { readFile, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { writeIconFont } from './iconFont';
 import { copyPdfViewerAssets } from './pdfViewerAssets';
 import { writeServiceWorker } from './serviceWorker';
 
@@ -10,17 +11,17 @@ const COMPRESSIBLE = /\.(html|js|mjs|css|json|ttf|ico)$/;
 
 /** Builds the browser app, which talks to the server that serves it. */
 export async function buildWeb(outDir: string): Promise<void> {
-  exportApp(outDir);
+  exportApp(outDir, await writeIconFont());
   await copyPdfViewerAssets(outDir);
   await writeServiceWorker(outDir);
   await precompress(outDir);
 }
 
-function exportApp(outDir: string): void {
+function exportApp(outDir: string, iconFont: string): void {
   const command = [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', outDir];
   execFileSync(process.execPath, command, {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ICON_FONT: iconFont },
   });
 }
 

@@ -15,9 +15,10 @@ export function Figures({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.figures}>{children}</View>;
 }
 
-export function Figure({ label, value, tone, testID }: FigureProps): ReactElement {
+/** With `half`, tiles line up two to a row. */
+export function Figure({ label, value, tone, half, testID }: FigureProps & { half?: boolean }): ReactElement {
   return (
-    <View style={styles.figure} accessible testID={testID}>
+    <View style={[styles.figure, half && styles.half]} accessible testID={testID}>
       <Text variant="caption">{label}</Text>
       <Text variant="value" tone={tone}>
         {value}
@@ -49,6 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: space.sm,
   },
+  half: { minWidth: '48%' },
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',

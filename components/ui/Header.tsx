@@ -51,7 +51,13 @@ export function Header({ title, back, actions }: HeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { backgroundColor: colors.card, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  header: {
+    backgroundColor: colors.card,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
   besideBack: { paddingLeft: space.xs },
   title: { minHeight: layout.touch },
 });

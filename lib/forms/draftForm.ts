@@ -1,4 +1,4 @@
-import { formatDecimal, readAmount, readRate, readWholeNumber, type Reading } from '@/shared/amountText';
+import { DECIMAL_MARKS, formatDecimal, readAmount, readRate, readWholeNumber, type Reading } from '@/shared/amountText';
 import { termsOf, type TermsField } from '@/shared/applications/changes';
 import { termsErrors, type TermsErrors } from '@/shared/applications/validation';
 import { draftFieldsSchema, type Terms } from '@/shared/contract/applications';
@@ -26,7 +26,8 @@ export function draftTextOf(terms: Terms, language: Language): DraftText {
     ...termsOf(terms),
     amount: shown(terms.amount),
     term_months: shown(terms.term_months),
-    rate_pct: shown(terms.rate_pct),
+    // A rate is read without thousands marks.
+    rate_pct: String(terms.rate_pct ?? '').replace('.', DECIMAL_MARKS[language]),
   };
 }
 

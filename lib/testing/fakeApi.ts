@@ -36,6 +36,15 @@ function errorReplyOf({ status, code, message, details }) {
 export function startFakeApi(given = {}) {
   const records = { customers: [], applications: [], loans: [], documents: [], ...given };
   const handlers = { ...sessionHandlers, ...lendingHandlers(records) };
+
+  function replaceOnce(name, handler) {
+    const usual = handlers[name];
+    handlers[name] = () => {
+      handlers[name] = usual;
+      return handler();
+    };
+  }
+
   const fake = {
     ...records,
     offline: false,
@@ -44,13 +53,10 @@ export function startFakeApi(given = {}) {
     /** Adds handlers, or replaces them. */
     handle: (more) => void Object.assign(handlers, more),
     /** Throws this from the next call to `name` only. A plain `Error` stands for a lost request. */
-    failNext(name, error) {
-      const usual = handlers[name];
-      handlers[name] = () => {
-        handlers[name] = usual;
-        throw error;
-      };
-    },
+    failNext: (name, error) => replaceOnce(name, () => Promise.reject(error)),
+    /** Leaves the next call to `name` unanswered until the app has given up on it. */
+    hangNext: (name) =>
+      replaceOnce(name, () => new Promise((_, drop) => setTimeout(() => drop(new Error('No answer')), 20_100))),
   };
 
   serveWith(async (call) => {

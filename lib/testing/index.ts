@@ -14,7 +14,8 @@ export function launchApp() {
 }
 
 export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const target = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(target));
 }
 
 export async function type(label, text) {

@@ -24,14 +24,13 @@ export function BorrowerCard({ application, assessment }: Props): ReactElement {
       trailing={<TextLink label={t('openCustomer')} onPress={() => router.push(`/customers/${customer.id}`)} />}
     >
       <Figures>
-        <Figure label={t('exposureNow')} value={format.money(assessment.exposure_now)} />
+        <Figure half label={t('exposureNow')} value={format.money(assessment.exposure_now)} />
         {assessment.exposure_after !== null && (
-          <Figure label={t('exposureAfter')} value={format.money(assessment.exposure_after)} />
+          <Figure half label={t('exposureAfter')} value={format.money(assessment.exposure_after)} />
         )}
-      </Figures>
-      <Figures>
-        <Figure label={t('monthlyIncome')} value={format.money(customer.monthly_income)} />
+        <Figure half label={t('monthlyIncome')} value={format.money(customer.monthly_income)} />
         <Figure
+          half
           label={t('arrears')}
           value={format.money(customer_arrears)}
           tone={toCents(customer_arrears) > 0 ? 'danger' : undefined}

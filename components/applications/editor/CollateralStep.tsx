@@ -70,8 +70,8 @@ export function CollateralStep({ form }: { form: DraftForm }): ReactElement {
       ))}
       {items.length > 0 && (
         <Figures>
-          <Figure label={t('collateral.total')} value={format.money(collateral_total)} />
-          <Figure label={t('collateral.cover')} value={format.percent(collateral_cover_pct)} />
+          <Figure half label={t('collateral.total')} value={format.money(collateral_total)} />
+          <Figure half label={t('collateral.cover')} value={format.percent(collateral_cover_pct)} />
         </Figures>
       )}
       {form.errors.collateral && (

@@ -14,19 +14,21 @@ export function Quote({ draft }: { draft: ApplicationDetail }): ReactElement {
   const { quote, income_share_pct } = assess(draft);
   const levels = draft.amount !== null && isValidAmount(draft.amount) ? requiredLevels(draft.amount) : null;
   return (
-    <>
-      <Figures>
-        <Figure label={t('installment')} value={format.money(quote?.installment ?? null)} testID="quote-installment" />
-        <Figure
-          label={t('totalInterest')}
-          value={format.money(quote?.total_interest ?? null)}
-          testID="quote-interest"
-        />
-      </Figures>
-      <Figures>
-        <Figure label={t('ofIncome')} value={format.percent(income_share_pct)} />
-        <Figure label={t('approvalLevels')} value={format.number(levels)} testID="quote-levels" />
-      </Figures>
-    </>
+    <Figures>
+      <Figure
+        half
+        label={t('installment')}
+        value={format.money(quote?.installment ?? null)}
+        testID="quote-installment"
+      />
+      <Figure
+        half
+        label={t('totalInterest')}
+        value={format.money(quote?.total_interest ?? null)}
+        testID="quote-interest"
+      />
+      <Figure half label={t('ofIncome')} value={format.percent(income_share_pct)} />
+      <Figure half label={t('approvalLevels')} value={format.number(levels)} testID="quote-levels" />
+    </Figures>
   );
 }
