@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WaitingMark } from '@/components/sync/WaitingMark';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Fact } from '@/components/ui/Figures';
+import { IconTile } from '@/components/ui/Icon';
+import { Divider } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { useOnline, useToday } from '@/hooks/data';
+import { useAssignLoan } from '@/hooks/useAssignLoan';
+import { useFairContact } from '@/hooks/useFairContact';
+import { useFormat } from '@/hooks/useFormat';
+import { useMayCall } from '@/hooks/useMayCall';
+import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
+import { likelyType, plannedInOrder } from '@/lib/forms/outcomeForm';
+import type { LoanDetail } from '@/shared/contract/loans';
+import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
+import { isOverdue } from '@/shared/loans/delinquency';
+import { ActionBadge } from './ActionBadge';
+import { CallButton } from './CallButton';
+import { HandoverSheet } from './HandoverSheet';
+import { TYPE_ICONS } from './looks';
+import { openAction } from './openAction';
+import { OutcomeSheet } from './outcome/OutcomeSheet';
+import { PromiseRow } from './PromiseRow';
+import { TakeLoanButton } from './TakeLoanButton';
+
+/** Where a loan's recovery stands: whose it is, the latest promise and what is planned. */
+export function CaseCard({ loan }: { loan: LoanDetail }): ReactElement {
+  const { t } = useTranslation('recovery');
+  const [today, mayAct] = [useToday(), useMayCall('addRecoveryAction')];
+  const { standingOf } = useFairContact();
+  const [target, setTarget] = useState<OutcomeTarget | null>(null);
+  const overdue = isOverdue(loan, today);
+  const planned = plannedInOrder(loan.recovery_actions);
+  const promise = loan.promises.at(-1);
+  const about = { loanId: loan.id, customerName: loan.customer_name };
+
+  return (
+    <>
+      {(overdue || planned.length > 0 || promise) && (
+        <Card title={t('assignment.title')} testID="recovery-case">
+          <Fact label={t('assignment.officer')} value={loan.assignee_name ?? t('assignment.nobody')} />
+          {mayAct && loan.status === 'active' && <AssignmentButtons loan={loan} />}
+          {(promise || planned.length > 0 || (mayAct && overdue)) && <Divider />}
+          {promise && <PromiseRow promise={promise} />}
+          {planned.map((action) => (
+            <PlannedRow key={action.id} action={action} />
+          ))}
+          {mayAct && overdue && (
+            <ButtonRow>
+              <CallButton
+                target={about}
+                phone={loan.customer.phone}
+                standing={standingOf(loan.recovery_actions)}
+                onCall={setTarget}
+              />
+              <Button
+                variant="secondary"
+                icon="create-outline"
+                label={t('recordOutcome')}
+                onPress={() => setTarget({ ...about, type: likelyType(planned[0], today) })}
+              />
+            </ButtonRow>
+          )}
+        </Card>
+      )}
+      {target && <OutcomeSheet target={target} onClose={() => setTarget(null)} />}
+    </>
+  );
+}
+
+function PlannedRow({ action }: { action: RecoveryAction }): ReactElement {
+  const { t } = useTranslation('recovery');
+  const format = useFormat();
+  return (
+    <ListRow
+      testID="planned-action"
+      leading={<IconTile name={TYPE_ICONS[action.type]} tone="info" />}
+      title={t('card.planned', { type: t(`types.${action.type}`), day: format.shortDay(action.planned_on) })}
+      subtitle={action.assignee_name}
+      trailing={
+        <>
+          <ActionBadge action={action} />
+          <WaitingMark id={action.id} />
+        </>
+      }
+      onPress={() => openAction(action)}
+    />
+  );
+}
+
+function AssignmentButtons({ loan }: { loan: LoanDetail }): ReactElement {
+  const { t } = useTranslation('recovery');
+  const online = useOnline();
+  const assignment = useAssignLoan();
+  const [isHandingOver, setIsHandingOver] = useState(false);
+  return (
+    <>
+      <ErrorNotice error={assignment.error} />
+      <ButtonRow>
+        {!loan.assignee_id && <TakeLoanButton loan={loan} assignment={assignment} />}
+        <Button
+          variant="secondary"
+          icon="swap-horizontal"
+          label={t('assignment.handOver')}
+          disabledReason={!online && t('assignment.offline')}
+          onPress={() => setIsHandingOver(true)}
+        />
+      </ButtonRow>
+      {isHandingOver && <HandoverSheet loan={loan} onClose={() => setIsHandingOver(false)} />}
+    </>
+  );
+}

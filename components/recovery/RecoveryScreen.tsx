@@ -1,0 +1,82 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoanScreen } from '@/components/loans/LoanScreen';
+import { Button } from '@/components/ui/Button';
+import { DataList } from '@/components/ui/DataList';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { ListDetail } from '@/components/ui/ListDetail';
+import { Pills } from '@/components/ui/Pills';
+import { Screen } from '@/components/ui/Screen';
+import { useList } from '@/hooks/data';
+import { useAssignLoan } from '@/hooks/useAssignLoan';
+import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
+import type { WorkItem, Worklist } from '@/shared/contract/recovery';
+import { COUNT_CAP, WORK_LISTS, type WorkList } from '@/shared/recovery/vocabulary';
+import { OutcomeSheet } from './outcome/OutcomeSheet';
+import { WorkCard } from './WorkCard';
+
+const countText = (count: number): string => (count < COUNT_CAP ? String(count) : `${COUNT_CAP - 1}+`);
+
+export function RecoveryScreen(): ReactElement {
+  const { t } = useTranslation('loans');
+  return (
+    <ListDetail path="/loans" placeholder={t('choose')} renderDetail={(id) => <LoanScreen id={id} />}>
+      <WorkLists />
+    </ListDetail>
+  );
+}
+
+function WorkLists(): ReactElement {
+  const { t } = useTranslation(['recovery', 'common']);
+  const asked = useLocalSearchParams().list;
+  const name = WORK_LISTS.find((candidate) => candidate === asked) ?? 'today';
+  const list = useList('getWorklist', { query: { list: name } });
+  const assignment = useAssignLoan();
+  const [target, setTarget] = useState<OutcomeTarget | null>(null);
+
+  // The pills keep their counts, and so their places, while another list loads.
+  const [counts, setCounts] = useState<Worklist['counts']>();
+  if (list.data && list.data.counts !== counts) setCounts(list.data.counts);
+
+  function show(next: WorkList): void {
+    assignment.reset();
+    router.setParams({ list: next });
+  }
+
+  function emptyState(): EmptyStateProps {
+    const next = name === 'unassigned' || (name !== 'mine' && counts?.mine) ? 'mine' : 'unassigned';
+    const shown = name === 'today' && !counts?.mine ? 'mine' : name;
+    return {
+      icon: shown === 'today' ? 'checkmark-done' : 'flag-outline',
+      tone: shown === 'today' ? 'success' : 'neutral',
+      title: t(`empty.${shown}.title`),
+      text: t(`empty.${shown}.text`),
+      action: <Button variant="secondary" label={t(`seeList.${next}`)} onPress={() => show(next)} />,
+    };
+  }
+
+  const options = WORK_LISTS.map((value) => ({
+    value,
+    label: t(`lists.${value}`),
+    count: counts && countText(counts[value]),
+  }));
+  return (
+    <Screen title={t('common:tabs.recovery')} read={list} scroll={false}>
+      <DataList<WorkItem>
+        list={list}
+        header={
+          <>
+            <Pills scroll label={t('listFilter')} options={options} value={name} onChange={show} />
+            <ErrorNotice error={assignment.error} />
+          </>
+        }
+        keyOf={(item) => item.id}
+        renderItem={(item) => <WorkCard item={item} assignment={assignment} onRecord={setTarget} />}
+        empty={emptyState()}
+      />
+      {target && <OutcomeSheet target={target} onClose={() => setTarget(null)} />}
+    </Screen>
+  );
+}

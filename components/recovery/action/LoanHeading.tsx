@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoanBadge } from '@/components/loans/LoanBadge';
+import { ListRow } from '@/components/ui/ListRow';
+import { useFormat } from '@/hooks/useFormat';
+import { joinParts } from '@/lib/i18n/joinParts';
+import type { Loan } from '@/shared/contract/loans';
+
+/** The loan that an action is about. */
+export function LoanHeading({ loan, onPress }: { loan: Loan; onPress?: () => void }): ReactElement {
+  const { t } = useTranslation('recovery');
+  const format = useFormat();
+  return (
+    <ListRow
+      title={loan.customer_name}
+      subtitle={joinParts(loan.number, t('outcome.arrears', { amount: format.money(loan.arrears) }))}
+      trailing={<LoanBadge loan={loan} />}
+      onPress={onPress}
+    />
+  );
+}

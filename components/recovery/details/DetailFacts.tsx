@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '@/components/ui/Figures';
+import { useFormat } from '@/hooks/useFormat';
+import { DETAIL_NAMES, detailsTextOf, type DetailsText } from '@/lib/forms/actionDetails';
+import type { ActionDetails } from '@/shared/contract/recoveryRecords';
+
+/** The details that an action holds, one to a line. */
+export function DetailFacts({ details }: { details: ActionDetails }): ReactElement {
+  const { t } = useTranslation('recovery');
+  const format = useFormat();
+  const { stage, sent_by, pay_by, next_hearing } = details;
+  const shown: Partial<DetailsText> = {
+    ...detailsTextOf(details, format.language),
+    stage: stage && t(`stages.${stage}`),
+    sent_by: sent_by && t(`channels.${sent_by}`),
+    pay_by: pay_by && format.day(pay_by),
+    next_hearing: next_hearing && format.day(next_hearing),
+  };
+  return (
+    <>
+      {DETAIL_NAMES.map((name) =>
+        shown[name] ? <Fact key={name} label={t(`fields.${name}`)} value={shown[name]} /> : null,
+      )}
+    </>
+  );
+}

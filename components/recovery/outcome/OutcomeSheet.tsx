@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/ui/Loaded';
+import { Pills } from '@/components/ui/Pills';
+import { Sheet } from '@/components/ui/Sheet';
+import { useRead } from '@/hooks/data';
+import { useFairContact } from '@/hooks/useFairContact';
+import { useFormat } from '@/hooks/useFormat';
+import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
+import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { joinParts } from '@/lib/i18n/joinParts';
+import { isContact } from '@/shared/recovery/contact';
+import { OutcomeFields } from './OutcomeFields';
+
+interface Props {
+  target: OutcomeTarget;
+  onClose: () => void;
+}
+
+/** Records what came of a contact, planned or not, with its promise and its next step. */
+export function OutcomeSheet({ target, onClose }: Props): ReactElement {
+  const { t } = useTranslation('recovery');
+  const format = useFormat();
+  const { typeOptions } = useRecoveryText();
+  const { standingOf } = useFairContact();
+  const [type, setType] = useState(target.type);
+  const [dirty, setDirty] = useState(false);
+  const read = useRead('getLoan', { id: target.loanId });
+
+  const calls = read.data && isContact(type) ? standingOf(read.data.recovery_actions).calls_in_7_days : 0;
+  const subtitle = joinParts(
+    read.data && t('outcome.arrears', { amount: format.money(read.data.arrears) }),
+    calls > 0 && t('outcome.calls', { count: calls }),
+  );
+  return (
+    <Sheet
+      title={t(`outcome.titles.${type}`, { name: target.customerName })}
+      subtitle={subtitle}
+      dirty={dirty}
+      onClose={onClose}
+    >
+      {!target.actionId && !target.call && (
+        <Pills scroll label={t('fields.type')} options={typeOptions} value={type} onChange={setType} />
+      )}
+      <Loaded read={read}>
+        {(loan) => (
+          <OutcomeFields loan={loan} target={{ ...target, type }} onDirtyChange={setDirty} onSaved={onClose} />
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import type { Loan } from '@/shared/contract/loans';
+import { useOnlineWrite } from './data';
+import { useSubmit } from './useSubmit';
+
+export interface Assignment {
+  /** Resolves to whether it was done. The server refuses a loan that has left the officer shown on screen. */
+  assign(loan: Pick<Loan, 'id' | 'assignee_id'>, officerId: string): Promise<boolean>;
+  pendingLoanId: string | null;
+  error: unknown;
+  reset(): void;
+}
+
+export function useAssignLoan(): Assignment {
+  const write = useOnlineWrite('assignLoan');
+  const { run, isBusy, error, reset } = useSubmit();
+  const [loanId, setLoanId] = useState<string | null>(null);
+
+  const assign: Assignment['assign'] = (loan, assignee_id) =>
+    run(() => {
+      setLoanId(loan.id);
+      return write.run({ id: loan.id, body: { assignee_id, from_assignee_id: loan.assignee_id } });
+    });
+
+  return { assign, pendingLoanId: isBusy ? loanId : null, error, reset };
+}
