@@ -11,18 +11,20 @@ import { correctablesOf, corrected, type Corrections } from '@/lib/offline/outbo
 import type { RecoveryWrite } from '@/lib/offline/outbox/write';
 import { MAX_PAGE_SIZE } from '@/shared/contract/fields';
 import { MAX_NOTE_LENGTH } from '@/shared/recovery/vocabulary';
+import { useActionLabel } from './useActionText';
 import { useRefusalText } from './useRefusalText';
 
 /** Corrects a refused recovery write. It cannot go through the action's own editor, since the loan does not show it. */
 export function CorrectionSheet({ write, onClose }: { write: RecoveryWrite; onClose: () => void }): ReactElement {
   const { t } = useTranslation('sync');
+  const labelOf = useActionLabel();
   const refusalText = useRefusalText();
   const { resolve, isBusy, error } = useSyncActions();
   const officers = useList('listUsers', { query: { role: 'recovery', limit: MAX_PAGE_SIZE } });
   const [edits, setEdits] = useState<Corrections>({});
   const values = { ...correctablesOf(write), ...edits };
   const propsOf = (field: keyof Corrections): { label: string; value: string; onChange(value: string): void } => ({
-    label: t(`fields.${field}`),
+    label: labelOf(field),
     value: values[field] ?? '',
     onChange: (value) => setEdits((before) => ({ ...before, [field]: value })),
   });

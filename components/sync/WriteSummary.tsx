@@ -4,6 +4,7 @@ import { Inset } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useRecoveryText } from '@/hooks/useRecoveryText';
 import { useTermText } from '@/hooks/useTermText';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { executionOf, type DraftWrite, type RecoveryWrite, type Write } from '@/lib/offline/outbox/write';
@@ -43,8 +44,8 @@ function DraftText({ write: { record } }: { write: DraftWrite }): ReactElement {
 }
 
 function RecoveryText({ write }: { write: RecoveryWrite }): ReactElement {
-  const { t } = useTranslation('sync');
   const format = useFormat();
+  const { promiseTerms } = useRecoveryText();
   const actionText = useActionText();
   const { record } = write;
   const promise = executionOf(write)?.promise;
@@ -52,7 +53,7 @@ function RecoveryText({ write }: { write: RecoveryWrite }): ReactElement {
   const lines = [
     joinParts(actionText(record, 'type'), when),
     record.outcome && actionText(record, 'outcome'),
-    promise && t('promise', { amount: format.money(String(promise.amount)), day: format.shortDay(promise.due_on) }),
+    promise && promiseTerms({ ...promise, amount: String(promise.amount) }),
     Object.keys(record.details).length > 0 && actionText(record, 'details'),
     record.notes,
     record.cancel_reason,

@@ -1,17 +1,35 @@
 import { useTranslation } from 'react-i18next';
+import { useDetailLines } from './useDetailLines';
 import { useFormat } from '@/hooks/useFormat';
+import { useRecoveryText } from '@/hooks/useRecoveryText';
 import { UNKNOWN } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/i18n/joinParts';
-import type { ActionField } from '@/lib/offline/outbox/resolution';
+import type { ActionField, Corrections } from '@/lib/offline/outbox/resolution';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
-import { resultLabels } from '@/shared/messages/recovery';
+
+const LABELS = {
+  type: 'recovery:fields.type',
+  planned_on: 'recovery:fields.planned_on',
+  assignee_id: 'recovery:fields.assignee',
+  notes: 'recovery:fields.notes',
+  outcome: 'recovery:fields.outcome',
+  reason: 'recovery:fields.cancel_reason',
+  details: 'fields.details',
+  promise_due_on: 'fields.promise_due_on',
+} as const;
+
+export function useActionLabel(): (field: ActionField | keyof Corrections) => string {
+  const { t } = useTranslation(['sync', 'recovery']);
+  return (field) => t(LABELS[field]);
+}
 
 /** Puts one field of a recovery action into words. */
 export function useActionText(): (action: RecoveryAction, field: ActionField | 'status') => string {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation('recovery');
   const format = useFormat();
+  const words = useRecoveryText();
+  const detailLines = useDetailLines();
   return (action, field) => {
-    const { result, outcome } = action;
     switch (field) {
       case 'type':
         return t(`types.${action.type}`);
@@ -22,12 +40,15 @@ export function useActionText(): (action: RecoveryAction, field: ActionField | '
       case 'assignee_id':
         return action.assignee_name || UNKNOWN;
       case 'details':
-        return joinParts(...Object.values(action.details).map(String)) || UNKNOWN;
+        return (
+          detailLines(action.details)
+            .map(({ label, value }) => `${label}: ${value}`)
+            .join('\n') || UNKNOWN
+        );
       case 'notes':
         return action.notes || UNKNOWN;
       case 'outcome':
-        if (!result) return outcome || UNKNOWN;
-        return joinParts(resultLabels[format.language][result], outcome !== resultLabels.en[result] && outcome);
+        return joinParts(action.result && words.result(action.result), words.typedOutcome(action)) || UNKNOWN;
     }
   };
 }

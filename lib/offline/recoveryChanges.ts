@@ -72,8 +72,13 @@ export function withRecoveryWrite(loan: LoanDetail, write: RecoveryWrite, circum
   const context = contextOf(loan, circumstances, write.savedAt, write.id);
   const after = applyRecoveryWrite(loan, { name: write.name, id, body: write.body }, context);
   // The next change is made on this write's version, until the server has given the action a new one.
+  const { version } = write;
+  // An edit that can no longer be applied whole must still show its text, or the next edit would drop it.
+  const notes = write.name === 'editRecoveryAction' ? write.body.notes : null;
   const recovery_actions = after.recovery_actions.map((action) =>
-    action.id === write.record.id ? { ...action, version: write.version } : action,
+    action.id === write.record.id
+      ? { ...action, notes: notes ?? action.notes, version, edited_version: version }
+      : action,
   );
   return { ...after, recovery_actions };
 }

@@ -98,11 +98,14 @@ export class Workspace {
 
   /** Throws at the first write whose fate is unknown. */
   flush(): Promise<void> {
-    return replay(this.ports, this.outbox, (write, reply) =>
+    const keep = (write: Write, record: Write['record'], wasApplied: boolean): Promise<void> =>
       write.kind === 'draft'
-        ? this.keepApplication(reply as ApplicationDetail)
-        : this.keepAction(write, reply as RecoveryAction),
-    );
+        ? this.keepApplication(record as ApplicationDetail)
+        : this.keepAction(record as RecoveryAction, wasApplied ? write : null);
+    return replay(this.ports, this.outbox, {
+      applied: (write, record) => keep(write, record, true),
+      conflicted: (write, record) => keep(write, record, false),
+    });
   }
 
   /** Sends a record's writes, and gives the version that it then has. Throws why they could not be sent. */
@@ -116,8 +119,6 @@ export class Workspace {
 
   /** Settles a parked write: with what takes its place, or with null to give it up. */
   async resolve(write: Write, replacement: Replacement | null): Promise<void> {
-    const current = write.refusal?.current;
-    if (write.kind === 'draft' && current) await this.keepApplication(current as ApplicationDetail);
     if (replacement) await this.outbox.replace(write.id, replacement.change, replacement.version);
     else await this.outbox.discard(write.id);
   }
@@ -136,11 +137,13 @@ export class Workspace {
     return this.cache.put([[detailKey(kind, data.id), { data, asOf, changedAt: this.ports.now() }]]);
   }
 
-  private async keepAction(write: RecoveryWrite, action: RecoveryAction): Promise<void> {
+  /** The reply is only the action. Its promise and follow-up come from applying the write once more here. */
+  private async keepAction(action: RecoveryAction, applied: RecoveryWrite | null): Promise<void> {
     const held = await this.cache.get<LoanDetail>(detailKey('loan', action.loan_id));
     const heldVersion = held?.data.recovery_actions.find(({ id }) => id === action.id)?.version ?? 0;
     if (!held || heldVersion >= action.version) return;
-    await this.keep('loan', withAction(withRecoveryWrite(held.data, write, this.circumstances), action), held.asOf);
+    const loan = applied ? withRecoveryWrite(held.data, applied, this.circumstances) : held.data;
+    await this.keep('loan', withAction(loan, action), held.asOf);
   }
 
   private isPinned(key: string): boolean {

@@ -12,7 +12,7 @@ import { compareAction, compareDraft, keepingWhole } from '@/lib/offline/outbox/
 import { isConflict, type DraftWrite, type RecoveryWrite, type Write } from '@/lib/offline/outbox/write';
 import type { TermsField } from '@/shared/applications/changes';
 import type { Terms } from '@/shared/contract/applications';
-import { useActionText } from '../useActionText';
+import { useActionLabel, useActionText } from '../useActionText';
 import { WriteSummary } from '../WriteSummary';
 import { ConflictFrame } from './ConflictFrame';
 import { FieldChoice } from './FieldChoice';
@@ -67,6 +67,7 @@ function DraftConflict({ write }: { write: DraftWrite }): ReactElement {
 
 function ActionConflict({ write }: { write: RecoveryWrite }): ReactElement {
   const { t } = useTranslation('sync');
+  const labelOf = useActionLabel();
   const actionText = useActionText();
   const comparison = compareAction(write);
   if (!comparison) return <WithoutServerCopy write={write} />;
@@ -83,7 +84,7 @@ function ActionConflict({ write }: { write: RecoveryWrite }): ReactElement {
     <FieldComparison
       write={write}
       comparison={comparison}
-      labelOf={(field) => t(`fields.${field}`)}
+      labelOf={labelOf}
       textOf={actionText}
       whole={whole ?? undefined}
     >

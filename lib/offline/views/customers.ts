@@ -7,11 +7,11 @@ import { foldText } from '@/shared/search';
 import type { CacheEntry } from '../store/cache';
 import { applicationsChangedSince, lastChangedFirst, withNewer } from './applications';
 import { newestCopies, rowsOf, type Held, type View } from './held';
-import { currentLoans, rowForToday, waitingRecoveryWrites } from './loans';
+import { currentLoans, rowForToday, recoveryWrites } from './loans';
 import { compareText, searchHeld } from './search';
 
 function withCurrentLoans(held: Held, { data: customer, asOf }: CacheEntry<CustomerDetail>): CustomerDetail {
-  const unsent = new Set(waitingRecoveryWrites(held).map(({ loan }) => loan.id));
+  const unsent = new Set(recoveryWrites(held).map(({ loan }) => loan.id));
   const details = currentLoans(
     held,
     customer.loans.map(({ id }) => id),

@@ -8,7 +8,10 @@ import type { CacheEntry } from '../store/cache';
 import { newestCopies, rowsOf, type Held, type View } from './held';
 import { compareText, searchHeld } from './search';
 
-/** Parked writes are left out: the loan must not look attended to when the server refused the work. */
+export const recoveryWrites = ({ writes }: Held): RecoveryWrite[] =>
+  writes.filter((write) => write.kind === 'recovery');
+
+/** For lists and counts, where a loan must not look attended to when the server refused the work. */
 export function waitingRecoveryWrites({ writes }: Held): RecoveryWrite[] {
   return sendableOf(writes).filter((write) => write.kind === 'recovery');
 }
@@ -33,12 +36,18 @@ function upToDate(stored: LoanDetail, writes: RecoveryWrite[], { today, circumst
   return loan;
 }
 
-/** The loans among `ids` that are held, with unsent work, and with their figures for today. */
-export function currentLoans(held: Held, ids: Iterable<string>): CacheEntry<LoanDetail>[] {
-  const waiting = waitingRecoveryWrites(held);
+/**
+ * The loans among `ids` that are held, with unsent work, and with their figures for today.
+ * Parked work shows too, because the next edit is merged into it and would otherwise replace text unseen.
+ */
+export function currentLoans(
+  held: Held,
+  ids: Iterable<string>,
+  unsent = recoveryWrites(held),
+): CacheEntry<LoanDetail>[] {
   return [...ids].flatMap((id) => {
     const entry = held.detail('loan', id);
-    const writes = waiting.filter((write) => write.loan.id === id);
+    const writes = unsent.filter((write) => write.loan.id === id);
     return entry ? { ...entry, data: upToDate(entry.data, writes, held) } : [];
   });
 }

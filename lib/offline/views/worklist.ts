@@ -19,7 +19,8 @@ function loanIdsChangedSince(held: Held, since: number, isHeardOf: (entry: Cache
 /** The officer's loans: the working set, and any that came up since. */
 export function caseLoans(held: Held): LoanDetail[] {
   const later = loanIdsChangedSince(held, held.manifest?.asOf ?? 0, () => true);
-  return currentLoans(held, new Set([...held.memberIds('loan'), ...later])).map(({ data }) => data);
+  const ids = new Set([...held.memberIds('loan'), ...later]);
+  return currentLoans(held, ids, waitingRecoveryWrites(held)).map(({ data }) => data);
 }
 
 /** Unassigned loans are not in the working set, so that list is the server's, less the loans taken since. */

@@ -55,7 +55,6 @@ export const sync = {
     cancelRecoveryAction: 'Cancellation',
   },
   emptyDraft: 'Nothing entered yet',
-  promise: 'Promised {{amount}} by {{day}}',
   refused: {
     title: 'The server refused a change',
     review: 'Review',
@@ -85,18 +84,10 @@ export const sync = {
     settledText: 'This change has been sent or discarded.',
   },
   fields: {
-    type: 'Type',
-    planned_on: 'Planned date',
-    assignee_id: 'Assignee',
     details: 'Details',
-    notes: 'Notes',
-    outcome: 'Outcome',
     promise_due_on: 'Promised by',
-    reason: 'Reason',
     status: 'Status',
   },
-  types: { call: 'Call', visit: 'Visit', notice: 'Notice', restructure: 'Restructure', legal: 'Legal' },
-  statuses: { planned: 'Planned', executed: 'Executed', cancelled: 'Cancelled' },
   session: {
     ending: 'Your session ends at {{time}}',
     endingOffline: 'Connect before then to sign in again. Unsent work is kept.',

@@ -57,7 +57,6 @@ export const sync: typeof english = {
     cancelRecoveryAction: 'Cancelación',
   },
   emptyDraft: 'Todavía sin datos',
-  promise: 'Prometió {{amount}} para el {{day}}',
   refused: {
     title: 'El servidor rechazó un cambio',
     review: 'Revisar',
@@ -87,18 +86,10 @@ export const sync: typeof english = {
     settledText: 'Este cambio ya se envió o se descartó.',
   },
   fields: {
-    type: 'Tipo',
-    planned_on: 'Fecha prevista',
-    assignee_id: 'Responsable',
     details: 'Detalles',
-    notes: 'Notas',
-    outcome: 'Resultado',
     promise_due_on: 'Fecha prometida',
-    reason: 'Motivo',
     status: 'Estado',
   },
-  types: { call: 'Llamada', visit: 'Visita', notice: 'Aviso', restructure: 'Reestructuración', legal: 'Legal' },
-  statuses: { planned: 'Planificada', executed: 'Ejecutada', cancelled: 'Cancelada' },
   session: {
     ending: 'Su sesión termina a las {{time}}',
     endingOffline: 'Conéctese antes para iniciar sesión de nuevo. El trabajo sin enviar se conserva.',
