@@ -19,6 +19,8 @@ test('sign-in names a refusal and a missing connection, and the session outlives
   await signIn(page, server.officer);
   await page.reload();
   await expect(button(page, 'My drafts: 0')).toBeVisible();
+  const fontStates = () => page.evaluate(() => [...document.fonts].map((font) => font.status));
+  await expect.poll(fontStates).toEqual(['loaded', 'loaded', 'loaded', 'loaded']);
   await expectAccessible(page);
 });
 

@@ -21,7 +21,7 @@ export async function writeIconFont(): Promise<string> {
   const used = Object.entries<number>(JSON.parse(glyphMap)).filter(([name]) => words.has(name));
 
   const wholeFont = await readFile(require.resolve(`${VENDOR}/Fonts/Ionicons.ttf`));
-  const file = path.resolve('.cache/Ionicons.ttf');
+  const file = path.resolve('assets/generated/Ionicons.ttf');
   await mkdir(path.dirname(file), { recursive: true });
   await writeFile(file, await subsetFont(wholeFont, String.fromCodePoint(...used.map(([, code]) => code))));
   return file;

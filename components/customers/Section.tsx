@@ -1,37 +1,64 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FirstFew } from '@/components/loans/FirstFew';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
 const SHOWN_AT_FIRST = 5;
 
-interface Props<Item> {
-  name: 'applications' | 'loans' | 'pastLoans' | 'collateral';
+type ListName = 'applications' | 'loans' | 'collateral';
+
+interface SectionProps {
+  name: ListName | 'pastLoans' | 'recovery';
+  count: number;
+  children: ReactNode;
+}
+
+/** One part of Customer 360, with its count. */
+export function Section({ name, count, children }: SectionProps): ReactElement {
+  const { t } = useTranslation('customers');
+  return (
+    <Card title={t(`sections.${name}`)} trailing={<Badge label={String(count)} />} testID={`section-${name}`}>
+      {children}
+    </Card>
+  );
+}
+
+interface ListProps<Item> {
+  name: ListName | 'pastLoans';
   items: readonly Item[];
   /** A row that links to the record. */
   renderItem: (item: Item) => ReactElement;
 }
 
-/** One part of Customer 360, with its count. */
-export function Section<Item extends { id: string }>({ name, items, renderItem }: Props<Item>): ReactElement {
+/** Past loans are left out when there are none. */
+export function ListSection<Item extends { id: string }>({
+  name,
+  items,
+  renderItem,
+}: ListProps<Item>): ReactElement | null {
   const { t } = useTranslation('customers');
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? items : items.slice(0, SHOWN_AT_FIRST);
+  if (items.length === 0) {
+    return name === 'pastLoans' ? null : (
+      <Section name={name} count={0}>
+        <Text tone="neutral">{t(`none.${name}`)}</Text>
+      </Section>
+    );
+  }
   return (
-    <Card title={t(`sections.${name}`)} trailing={<Badge label={String(items.length)} />} testID={`section-${name}`}>
-      {items.length === 0 && name !== 'pastLoans' && <Text tone="neutral">{t(`none.${name}`)}</Text>}
-      {shown.map((item) => (
-        <Fragment key={item.id}>
-          <Divider />
-          {renderItem(item)}
-        </Fragment>
-      ))}
-      {shown.length < items.length && (
-        <Button variant="plain" label={t('showAll', { total: items.length })} onPress={() => setShowsAll(true)} />
-      )}
-    </Card>
+    <Section name={name} count={items.length}>
+      <FirstFew
+        items={items}
+        count={SHOWN_AT_FIRST}
+        renderItem={(item) => (
+          <Fragment key={item.id}>
+            <Divider />
+            {renderItem(item)}
+          </Fragment>
+        )}
+      />
+    </Section>
   );
 }

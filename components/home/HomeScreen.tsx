@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplicationRow } from '@/components/applications/ApplicationRow';
 import { NewCustomerButton } from '@/components/customers/NewCustomerButton';
+import { RecoveryMonth } from '@/components/recovery/RecoveryMonth';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Divider } from '@/components/ui/Layout';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
           <>
             <Counters home={home} />
             <NextWork home={home} />
+            {home.has_customers && home.recovery_month && <RecoveryMonth month={home.recovery_month} />}
           </>
         )}
       </Loaded>

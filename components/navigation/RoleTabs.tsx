@@ -1,11 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveTabBarContext } from '@/components/ui/aboveTabBar';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { colors, typography } from '@/constants/theme';
+import { colors, space, typography } from '@/constants/theme';
 import { useAccount } from '@/hooks/data';
 import type { Role } from '@/shared/contract/endpoint';
 
@@ -26,10 +26,12 @@ const TABS: readonly Tab[] = [
 ];
 
 const BAR_HEIGHT = 58;
+const TIGHT_BELOW = 360;
 
 export function RoleTabs(): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
+  const isTight = useWindowDimensions().width < TIGHT_BELOW;
   const { bottom } = useSafeAreaInsets();
   return (
     <AboveTabBarContext value>
@@ -39,7 +41,7 @@ export function RoleTabs(): ReactElement {
           tabBarActiveTintColor: colors.primary,
           tabBarInactiveTintColor: colors.textMuted,
           tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-          tabBarLabelStyle: styles.label,
+          tabBarLabelStyle: [styles.label, isTight && styles.tightLabel],
           tabBarAllowFontScaling: false,
         }}
       >
@@ -64,4 +66,6 @@ export function RoleTabs(): ReactElement {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderTopColor: colors.line },
   label: { ...typography.badge, fontWeight: 'normal' },
+  // Five Spanish labels fit 320 points only in a smaller type that reaches into the item's padding.
+  tightLabel: { fontSize: 11, marginHorizontal: -space.xs, maxWidth: '120%' },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import type { Read } from '@/hooks/data';
@@ -17,6 +18,9 @@ interface Props<Item> {
 
 /** A paged list with its loading, empty, error and offline states. Put it in a `<Screen scroll={false}>`. */
 export function DataList<Item>({ list, keyOf, renderItem, empty, header }: Props<Item>): ReactElement {
+  const { t } = useTranslation('sync');
+  // What the device holds may not be all, so finding nothing there proves nothing.
+  const whenEmpty: EmptyStateProps = list.partial ? { icon: 'cloud-offline-outline', title: t('noMatchHeld') } : empty;
   const refreshControl = usePullToRefresh(list.refetch);
   return (
     <>
@@ -25,7 +29,7 @@ export function DataList<Item>({ list, keyOf, renderItem, empty, header }: Props
         data={list.items}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderItem(item)}
-        ListEmptyComponent={list.status === 'ready' ? <EmptyState {...empty} /> : <NotLoaded read={list} />}
+        ListEmptyComponent={list.status === 'ready' ? <EmptyState {...whenEmpty} /> : <NotLoaded read={list} />}
         ListFooterComponent={list.isLoadingMore ? <Loading /> : null}
         onEndReached={() => list.loadMore?.()}
         refreshControl={refreshControl}

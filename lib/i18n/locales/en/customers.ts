@@ -41,7 +41,6 @@ export const customers = {
   arrears: 'Arrears',
   newApplication: 'New application',
   editOffline: 'Editing a customer needs a connection',
-  showAll: 'Show all {{total}}',
   sections: {
     applications: 'Applications',
     loans: 'Active loans',
@@ -53,6 +52,5 @@ export const customers = {
     applications: 'No applications yet.',
     loans: 'No active loans. A loan starts when an approved application is disbursed.',
     collateral: 'No collateral. It is added in an application.',
-    recovery: 'No recovery actions. They are added to overdue loans.',
   },
 };

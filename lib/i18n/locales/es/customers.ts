@@ -43,7 +43,6 @@ export const customers: typeof english = {
   arrears: 'Atrasos',
   newApplication: 'Nueva solicitud',
   editOffline: 'Editar un cliente requiere conexión',
-  showAll: 'Ver todo ({{total}})',
   sections: {
     applications: 'Solicitudes',
     loans: 'Préstamos activos',
@@ -55,6 +54,5 @@ export const customers: typeof english = {
     applications: 'Aún no hay solicitudes.',
     loans: 'No hay préstamos activos. Un préstamo nace al desembolsar una solicitud aprobada.',
     collateral: 'No hay garantías. Se añaden en una solicitud.',
-    recovery: 'No hay gestiones de cobranza. Se añaden a los préstamos en mora.',
   },
 };
