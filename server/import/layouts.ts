@@ -10,7 +10,7 @@ import { MAX_INSTALLMENTS, MAX_NUMBER_CHARACTERS } from './limits';
 import { readDate } from './values/dates';
 import { amountReader, smallNumberReader } from './values/numbers';
 import type { CellReader, Unreadable } from './values/reading';
-import { choiceReader, readText } from './values/texts';
+import { choiceReader, readLines, readText } from './values/texts';
 
 export const FILE_KINDS = ['customers', 'loans', 'installments', 'payments'] as const;
 export type FileKind = (typeof FILE_KINDS)[number];
@@ -66,7 +66,7 @@ export function layoutsFor(currency: string): Layout[] {
         sector: optional(column(readText, customer.sector)),
         monthly_income: optional(column(readAmount, customer.monthly_income)),
         risk_grade: optional(column(readCount, customer.risk_grade)),
-        address: optional(column(readText, customer.address)),
+        address: optional(column(readLines, customer.address)),
       },
     },
     {
