@@ -348,7 +348,7 @@ CREATE INDEX "loans_by_number" ON "loans" USING btree ("number_key","id");--> st
 CREATE INDEX "loans_by_name" ON "loans" USING btree ("search_name","id");--> statement-breakpoint
 CREATE INDEX "loans_by_words" ON "loans" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "payments_by_loan" ON "payments" USING btree ("loan_id","paid_on");--> statement-breakpoint
-CREATE UNIQUE INDEX "payments_reference" ON "payments" USING btree ("loan_id",lower("reference")) WHERE "payments"."reversed_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_reference" ON "payments" USING btree ("loan_id",lower("reference" collate "C")) WHERE "payments"."reversed_at" is null;--> statement-breakpoint
 CREATE INDEX "loan_events_by_loan" ON "loan_events" USING btree ("loan_id");--> statement-breakpoint
 CREATE INDEX "promises_by_loan" ON "promises" USING btree ("loan_id");--> statement-breakpoint
 CREATE INDEX "promises_by_officer" ON "promises" USING btree ("made_by","due_on","loan_id");--> statement-breakpoint
