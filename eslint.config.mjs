@@ -23,7 +23,7 @@ const layerRules = Object.entries(forbiddenLayers).map(([layer, others]) => {
 });
 
 export default defineConfig(
-  { ignores: ['dist', 'data', 'data-demo', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['dist', 'data', 'data-demo', '.expo', '.cache', 'android', 'ios', 'test-results'] },
   expo,
   {
     files: ['**/*.{ts,tsx,mts}'],

@@ -1,6 +1,6 @@
 import { pino, type Logger } from 'pino';
 import { createCalendar, WALL_CLOCK_LOCALE, wallClockOptions, type Calendar } from '@/shared/calendar';
-import { openDatabase, type Database, type Db } from './db/database';
+import { openDatabase, type Database, type DatabaseUse, type Db } from './db/database';
 import { customers, installation } from './db/schema';
 import { OperatorError } from './operatorError';
 import type { Settings } from './settings';
@@ -32,9 +32,9 @@ async function holdToCurrency(db: Db, currency: string): Promise<void> {
 
 export async function openContext(
   settings: Settings,
-  overrides: Partial<Pick<Context, 'clock' | 'log'>> = {},
+  options: DatabaseUse & Partial<Pick<Context, 'clock' | 'log'>> = {},
 ): Promise<Context> {
-  const database = await openDatabase(settings);
+  const database = await openDatabase(settings, options);
   try {
     await holdToCurrency(database.db, settings.institution.currency);
   } catch (error) {
@@ -45,11 +45,11 @@ export async function openContext(
     settings,
     database,
     db: database.db,
-    clock: overrides.clock ?? (() => new Date()),
+    clock: options.clock ?? (() => new Date()),
     calendar: createCalendar(
       new Intl.DateTimeFormat(WALL_CLOCK_LOCALE, wallClockOptions(settings.institution.time_zone)),
     ),
-    log: overrides.log ?? pino({ level: settings.logLevel, base: null }),
+    log: options.log ?? pino({ level: settings.logLevel, base: null }),
     close: database.close,
   };
 }

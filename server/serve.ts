@@ -14,7 +14,7 @@ function stopRequested(): Promise<void> {
 
 /** Serves until the process is told to stop. */
 export async function serve(settings: Settings): Promise<void> {
-  const context = await openContext(settings);
+  const context = await openContext(settings, { serving: true });
   try {
     const stopping = stopRequested();
     if (context.database.kind === 'embedded') await createStarterAccounts(context.db, console.log);

@@ -155,3 +155,23 @@ test('the database itself keeps the timeline and the levels honest', async () =>
     server.sql(`update applications set status = 'approved', decided_at = now() where status = 'submitted'`),
   ).rejects.toHaveProperty('cause.constraint', 'applications_approved_at_every_level');
 });
+
+test('a draft that is withdrawn stays private', async () => {
+  const { id, customer_id } = await server.make.application();
+  await server.officer.call('withdrawApplication', { id });
+  expect((await server.recovery.send('getApplication', { id })).status).toBe(404);
+  expect((await server.recovery.call('getCustomer', { id: customer_id })).applications).toEqual([]);
+  expect((await server.recovery.call('listApplications', { query: { customer_id } })).items).toEqual([]);
+  expect((await server.officer.send('createApplicationDocument', { id, body: { kind: 'memorandum' } })).body.code).toBe(
+    'memorandum_needs_submission',
+  );
+});
+
+test('two collateral items cannot share an id', async () => {
+  const { id, collateral } = await server.make.application({ collateral: [{ type: 'deposit', value: 1 }] });
+  const { body } = await server.officer.send('updateApplication', {
+    id,
+    body: { version: 1, collateral: [...collateral, ...collateral] },
+  });
+  expect(body.field_codes).toEqual({ collateral: 'id_repeated' });
+});

@@ -1,4 +1,4 @@
-import { and, eq, ne, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Parsed } from '@/shared/contract';
 import type { Application, ApplicationFilter, ApplicationStatus } from '@/shared/contract/applications';
 import type { User } from '@/shared/contract/auth';
@@ -28,7 +28,7 @@ export function listApplications(
 ): Promise<Page<Application>> {
   const mine = eq(applications.owner_id, user.id);
   const whose = query.customer_id
-    ? and(eq(applications.customer_id, query.customer_id), or(mine, ne(applications.status, 'draft')))
+    ? and(eq(applications.customer_id, query.customer_id), or(mine, isNotNull(applications.submitted_at)))
     : mine;
   const where = and(whose, query.filter && hasStatus(STATUS_OF_FILTER[query.filter]));
   return readPage(db, query, source, [{ where, keys: [applications.updated_at, applications.id], descending: true }]);

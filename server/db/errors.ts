@@ -20,8 +20,9 @@ export function isDataException(error: unknown): boolean {
   return /^22\w{3}$/.test(driverErrorOf(error).code ?? '');
 }
 
-// Lost connections, a server that is starting, stopping or full, and transactions that it gave up on.
-const PASSING_CODES = /^(08|53|57P|40)|^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
+// Lost connections, a server that is starting, stopping or full, and transactions or lock waits that it gave up on.
+const PASSING_CODES =
+  /^(08|53|57P|40|25P03|55P03)|^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 const PASSING_MESSAGES = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
 /** True when the same request may well succeed a moment later. */

@@ -3,12 +3,15 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Pool, type PoolClient } from 'pg';
 import { OperatorError } from '../operatorError';
 import { migrationsDir } from '../paths';
-import type { Database, Db } from './database';
+import type { Database, DatabaseUse, Db } from './database';
 import { describeError } from './errors';
 import * as schema from './schema';
 
 const MIGRATION_LOCK = 4_271_001;
 const CONNECT_TIMEOUT_MS = 5000;
+
+// A server that freezes or loses its network mid-write must not keep a row locked, nor the waiters fill another's pool.
+const SERVING_TIMEOUTS = `set idle_in_transaction_session_timeout to '8s'; set lock_timeout to '3s'`;
 
 // A lost connection fails the query on it, which is where it is reported. Unheard, its event would end the process.
 const ignore = (): void => undefined;
@@ -18,6 +21,7 @@ async function migrateAlone(pool: Pool): Promise<void> {
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${describeError(error).message}`);
   });
   try {
+    await client.query('reset lock_timeout');
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder: migrationsDir });
   } finally {
@@ -26,7 +30,7 @@ async function migrateAlone(pool: Pool): Promise<void> {
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
+export async function openPostgres(url: string, { serving = false }: DatabaseUse): Promise<Database> {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -34,7 +38,7 @@ export async function openPostgres(url: string): Promise<Database> {
     onConnect: async (client) => {
       client.on('error', ignore);
       // Dates are read as ISO text, and compiling a query costs more than running ours.
-      await client.query('set datestyle to iso; set jit to off');
+      await client.query(`set datestyle to iso; set jit to off; ${serving ? SERVING_TIMEOUTS : ''}`);
     },
   });
   pool.on('error', ignore);

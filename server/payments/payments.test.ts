@@ -39,6 +39,7 @@ test('dates lie from disbursement to today, and a reference is used once until r
   });
   const { body: first } = await pay(id, { amount: 1, reference: 'r-1' });
   expect((await pay(id, { amount: 1, reference: ' R-1 ' })).body.field_codes).toEqual({ reference: 'reference_taken' });
+  for (const reference of ['İ1', 'i1', 'ΑΣ', 'ασ']) expect((await pay(id, { amount: 1, reference })).status).toBe(201);
   await reverse(first.id);
   expect((await pay(id, { amount: 1, reference: 'R-1' })).status).toBe(201);
 });

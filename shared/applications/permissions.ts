@@ -11,7 +11,10 @@ import { conflict, forbidden, notFound, type Problem } from '../problem';
 
 export type Actor = Pick<User, 'id' | 'role' | 'approval_limit'>;
 
-export type Standing = Pick<ApplicationDetail, 'status' | 'amount' | 'owner_id' | 'owner_ids' | 'round_approver_ids'>;
+export type Standing = Pick<
+  ApplicationDetail,
+  'status' | 'submitted_at' | 'amount' | 'owner_id' | 'owner_ids' | 'round_approver_ids'
+>;
 
 const POSSIBLE_FROM: Record<ApplicationAction, readonly ApplicationStatus[]> = {
   edit: ['draft', 'returned'],
@@ -31,8 +34,9 @@ export function isEditable(status: ApplicationStatus): boolean {
   return POSSIBLE_FROM.edit.includes(status);
 }
 
-export function mayRead(application: Pick<Standing, 'status' | 'owner_id'>, reader: Pick<User, 'id'>): boolean {
-  return application.status !== 'draft' || application.owner_id === reader.id;
+/** A draft is its owner's alone, and stays so when it is withdrawn without ever being submitted. */
+export function mayRead(application: Pick<Standing, 'submitted_at' | 'owner_id'>, reader: Pick<User, 'id'>): boolean {
+  return application.submitted_at !== null || application.owner_id === reader.id;
 }
 
 export function limitCovers(limit: Money, amount: Money | null): boolean {

@@ -141,6 +141,7 @@ export const draftFieldsSchema = z.object({
       }),
     )
     .max(MAX_COLLATERAL_ITEMS)
+    .refine((items) => new Set(items.map(({ id }, index) => id ?? index)).size === items.length, 'id_repeated')
     .optional(),
 });
 export type DraftFields = z.output<typeof draftFieldsSchema>;

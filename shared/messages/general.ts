@@ -11,6 +11,7 @@ export const generalMessages = defineMessages({
   not_found: { en: 'Not found', es: 'No encontrado' },
   stale_version: { en: 'Changed by someone else — reload', es: 'Modificado por otra persona — recargue' },
   id_taken: { en: 'A record with this id already exists', es: 'Ya existe un registro con este identificador' },
+  id_repeated: { en: 'Two items have the same id', es: 'Dos elementos tienen el mismo identificador' },
   invalid: { en: 'Some fields need correcting', es: 'Hay campos que corregir' },
   idempotency_key_reused: {
     en: 'This Idempotency-Key was already used for a different request',

@@ -119,8 +119,9 @@ export const payments = pgTable(
   },
   (table) => [
     index('payments_by_loan').on(table.loan_id, table.paid_on),
+    // Folds ASCII only, so that under no locale does it refuse what referenceKey() allows.
     uniqueIndex('payments_reference')
-      .on(table.loan_id, sql`lower(${table.reference})`)
+      .on(table.loan_id, sql`lower(${table.reference} collate "C")`)
       .where(sql`${table.reversed_at} is null`),
     check('payments_amount', sql`${table.amount} > 0`),
     check('payments_reversal', sql`(${table.reversed_at} is null) = (${table.reversal_reason} is null)`),
