@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDetailLines } from './useDetailLines';
+import { useDetailLines } from '@/hooks/useDetailLines';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
 import { UNKNOWN } from '@/lib/i18n/format';

@@ -7,12 +7,12 @@ import { Fact } from '@/components/ui/Figures';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useDetailLines } from '@/hooks/useDetailLines';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { PromiseToPay, RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { ActionBadge } from '../ActionBadge';
-import { DetailFacts } from '../details/DetailFacts';
 import { STATUS_TONES, TYPE_ICONS } from '../looks';
 import { PromiseRow } from '../PromiseRow';
 import { Warnings } from '../Warnings';
@@ -25,7 +25,7 @@ interface Props {
 
 export function ActionCard({ action, promise }: Props): ReactElement {
   const { t } = useTranslation('recovery');
-  const [format, words] = [useFormat(), useRecoveryText()];
+  const [format, words, detailLines] = [useFormat(), useRecoveryText(), useDetailLines()];
   const { type, status, result, executed_at, executed_by_name } = action;
   return (
     <Card testID="action">
@@ -49,7 +49,7 @@ export function ActionCard({ action, promise }: Props): ReactElement {
         {executed_by_name ? <Fact label={t('fields.executed_by')} value={executed_by_name} /> : null}
         <Fact label={t('fields.planned_on')} value={format.day(action.planned_on)} />
         <Fact label={t('fields.assignee')} value={action.assignee_name} />
-        <DetailFacts details={action.details} />
+        {detailLines(action.details).map((line) => <Fact key={line.label} {...line} />)}
       </Column>
       <Words label={t('fields.outcome')} text={words.typedOutcome(action)} />
       <Words label={t('fields.notes')} text={action.notes} />

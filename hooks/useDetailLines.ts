@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from './useFormat';
 import { DETAIL_NAMES, detailsTextOf, type DetailsText } from '@/lib/forms/actionDetails';
 import type { ActionDetails } from '@/shared/contract/recoveryRecords';
 
