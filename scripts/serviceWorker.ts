@@ -3,7 +3,7 @@ import { generateSW } from 'workbox-build';
 
 const LARGEST_FILE_BYTES = 10_000_000;
 
-/** Writes `sw.js`, which lets an exported web build open without a network. A new build takes over on the next load. */
+/** Writes `sw.js`, which lets an exported web build open without a network. */
 export async function writeServiceWorker(webDir: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(webDir, 'sw.js'),
@@ -25,7 +25,8 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
       },
     ],
     cleanupOutdatedCaches: true,
-    skipWaiting: true,
+    // The page says when a new build may take over. See lib/offline/device/appShell.web.ts.
+    skipWaiting: false,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

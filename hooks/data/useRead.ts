@@ -42,6 +42,8 @@ export function useRequest(name: EndpointName, call: object | undefined): ReadRe
   return useMemo(() => (JSON.parse(identity) as [ReadRequest])[0], [identity]);
 }
 
+const hasTimedOut = (error: unknown): boolean => error instanceof UnreachableError && error.timedOut;
+
 async function fetchInto(workspace: Workspace, request: ReadRequest): Promise<null> {
   await workspace.replies.fetch(request);
   const home = request.name === 'getHome' && workspace.cache.peek<Home>(workspace.replies.keyOf(request))?.data;
@@ -75,7 +77,8 @@ export function useRead<Name extends EndpointName>(
     {
       queryKey: [request],
       queryFn: () => fetchInto(workspace, request),
-      enabled: isActive,
+      // With nothing to show, a timeout waits for Retry, or its message would never stay on the screen.
+      enabled: (query) => isActive && (view !== null || !hasTimedOut(query.state.error)),
       refetchInterval: typeof pollMs === 'function' ? pollMs(data) : pollMs,
     },
     queries,
@@ -96,7 +99,7 @@ export function useRead<Name extends EndpointName>(
     const common = { error, isRefreshing: isFetching, refetch };
     if (view) return { ...common, ...view, status: 'ready', data: view.data as Reply<Name> };
     const isReading = missing.length > 0 || !enabled;
-    const hasFailed = error && !isFetching && (isOnline || (error instanceof UnreachableError && error.timedOut));
+    const hasFailed = error && !isFetching && (isOnline || hasTimedOut(error));
     const status = isReading ? 'loading' : hasFailed ? 'error' : isOnline ? 'loading' : 'unavailable';
     return { ...common, status, data: undefined, asOf: null, partial: false };
   }, [view, missing, enabled, error, isFetching, isOnline, refetch]);

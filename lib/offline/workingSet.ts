@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Colleague } from '@/shared/contract/auth';
 import { memberKey, type SyncKind, type WorkingSetChanges } from '@/shared/contract/sync';
+import { unpackLoan } from '@/shared/sync/packedLoan';
 import { detailKey } from './cacheKeys';
 import type { Ports } from './ports';
 import type { Cache, CacheEntry } from './store/cache';
@@ -95,7 +96,9 @@ export class WorkingSet {
     const total = done + records.length + remaining;
     for (let start = 0; start < records.length; start += BATCH_SIZE) {
       if (total > BATCH_SIZE) this.progress.setState({ done: done + start, total }, true);
-      const entries = records.slice(start, start + BATCH_SIZE).map(({ kind, revision, data }): [string, CacheEntry] => {
+      const entries = records.slice(start, start + BATCH_SIZE).map((record): [string, CacheEntry] => {
+        const { kind, revision } = record;
+        const data = record.kind === 'loan' ? unpackLoan(record.data) : record.data;
         const key = detailKey(kind, data.id);
         members[key] = { member: memberKey(kind, data.id), revision };
         return [key, { data, asOf, changedAt: asOf }];

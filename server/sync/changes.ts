@@ -2,6 +2,7 @@ import { and, eq, not } from 'drizzle-orm';
 import type { Colleague } from '@/shared/contract/auth';
 import { MAX_PAGE_SIZE } from '@/shared/contract/fields';
 import { memberKey, type SyncKind, type SyncRecord, type WorkingSetChanges } from '@/shared/contract/sync';
+import { packLoan } from '@/shared/sync/packedLoan';
 import { loadApplicationDetails } from '../applications/detail';
 import { loadCustomerDetails } from '../customers/detail';
 import { users } from '../db/schema';
@@ -10,10 +11,10 @@ import { loadLoanDetails } from '../loans/detail';
 import { readMembers, type Member } from './members';
 
 /** 300 loans and their customers come in two replies. */
-export const RECORDS_PER_REPLY = 300;
+const RECORDS_PER_REPLY = 300;
 
 const LOADERS: Record<SyncKind, (scope: Scope, ids: string[]) => Promise<SyncRecord['data'][]>> = {
-  loan: ({ db, today }, ids) => loadLoanDetails(db, ids, today),
+  loan: async ({ db, today }, ids) => (await loadLoanDetails(db, ids, today)).map(packLoan),
   application: loadApplicationDetails,
   customer: loadCustomerDetails,
 };

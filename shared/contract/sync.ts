@@ -4,7 +4,7 @@ import { colleagueSchema } from './auth';
 import { customerDetailSchema } from './customers';
 import { defineEndpoint } from './endpoint';
 import { text } from './fields';
-import { loanDetailSchema } from './loans';
+import { installmentSchema, loanDetailSchema } from './loans';
 
 /** The most loans, and the most applications, that one working set has. Each brings its customer. */
 export const MAX_WORKING_SET_LOANS = 600;
@@ -13,8 +13,26 @@ const MAX_WORKING_SET_RECORDS = 2 * (MAX_WORKING_SET_LOANS + MAX_WORKING_SET_APP
 
 const revisionSchema = z.string().meta({ description: 'Opaque; it changes whenever the record does' });
 
+const { seq, due_date, amount, interest, principal, paid_amount, waived_amount, paid_on } = installmentSchema.shape;
+
+/** A schedule by column, which compresses to a fraction of the same schedule by row. */
+const scheduleSchema = z.object({
+  seq: seq.array(),
+  due_date: due_date.array(),
+  amount: amount.array(),
+  interest: interest.array(),
+  principal: principal.array(),
+  paid_amount: paid_amount.array(),
+  waived_amount: waived_amount.array(),
+  paid_on: paid_on.array(),
+});
+export const SCHEDULE_COLUMNS = scheduleSchema.keyof().options;
+
+const packedLoanSchema = loanDetailSchema.omit({ installments: true }).extend({ schedule: scheduleSchema });
+export type PackedLoan = z.infer<typeof packedLoanSchema>;
+
 export const syncRecordSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('loan'), revision: revisionSchema, data: loanDetailSchema }),
+  z.object({ kind: z.literal('loan'), revision: revisionSchema, data: packedLoanSchema }),
   z.object({ kind: z.literal('application'), revision: revisionSchema, data: applicationDetailSchema }),
   z.object({ kind: z.literal('customer'), revision: revisionSchema, data: customerDetailSchema }),
 ]);
