@@ -1,4 +1,4 @@
-import { isRunningInExpoGo } from 'expo';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { lazy, type ReactElement, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +14,7 @@ const FIT_WIDTH = 0;
 
 export function PdfPages({ file, onError }: PdfPagesProps): ReactElement {
   const { t } = useTranslation('documents');
-  if (isRunningInExpoGo()) {
+  if (Constants.executionEnvironment === ExecutionEnvironment.StoreClient) {
     return <EmptyState icon="share-outline" title={t('viewer.noViewer')} text={t('viewer.noViewerText')} />;
   }
   return (

@@ -19,7 +19,9 @@ export function PdfPages({ file, onError }: PdfPagesProps): ReactElement {
       container?.append(canvas);
       setHasPage(true);
     };
-    drawPages(file.bytes, show, closing.signal).catch((error: unknown) => closing.signal.aborted || fail(error));
+    drawPages(file.bytes, container?.clientWidth ?? 0, show, closing.signal).catch(
+      (error: unknown) => closing.signal.aborted || fail(error),
+    );
     return () => {
       closing.abort();
       container?.replaceChildren();

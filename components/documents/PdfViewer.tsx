@@ -27,7 +27,7 @@ function ShareBar({ file, isKept }: { file: PdfFile; isKept: boolean }): ReactEl
       )}
       <ErrorNotice error={error} />
       <Button
-        icon={`${SHARE_ACTION}-outline`}
+        icon={SHARE_ACTION === 'share' ? 'share-outline' : 'download-outline'}
         label={t(`viewer.${SHARE_ACTION}`)}
         onPress={() => void file.share().then(() => setError(null), setError)}
       />

@@ -2,8 +2,8 @@ import type * as PdfJs from 'pdfjs-dist';
 import { version } from 'pdfjs-dist/package.json';
 
 const FOLDER = `/pdfjs/${version}`;
-/** About 150 dots per inch on A4: sharp on a tablet, and on a phone after a pinch. */
-const CANVAS_WIDTH = 1240;
+/** About 200 dots per inch on A4, which bounds the memory of a long schedule. */
+const MAX_CANVAS_WIDTH = 1640;
 
 async function loadPdfJs(): Promise<typeof PdfJs> {
   const url = `${FOLDER}/pdf.min.mjs`;
@@ -12,8 +12,10 @@ async function loadPdfJs(): Promise<typeof PdfJs> {
   return pdfjs;
 }
 
-async function drawPage(page: PdfJs.PDFPageProxy): Promise<HTMLCanvasElement> {
-  const viewport = page.getViewport({ scale: CANVAS_WIDTH / page.getViewport({ scale: 1 }).width });
+async function drawPage(page: PdfJs.PDFPageProxy, shownWidth: number): Promise<HTMLCanvasElement> {
+  // Twice the screen's dots stay sharp after a pinch. More would turn ragged when the browser shrinks them.
+  const width = Math.min(2 * shownWidth * window.devicePixelRatio, MAX_CANVAS_WIDTH) || MAX_CANVAS_WIDTH;
+  const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
   const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
   await page.render({ canvas, viewport }).promise;
   // Screen readers read a canvas's content in place of its picture.
@@ -25,6 +27,7 @@ async function drawPage(page: PdfJs.PDFPageProxy): Promise<HTMLCanvasElement> {
 /** For browsers: draws the pages in order with pdf.js, until `signal` aborts. */
 export async function drawPages(
   bytes: Uint8Array,
+  shownWidth: number,
   onPage: (canvas: HTMLCanvasElement) => void,
   signal: AbortSignal,
 ): Promise<void> {
@@ -34,7 +37,7 @@ export async function drawPages(
   try {
     const pdf = await task.promise;
     for (let number = 1; number <= pdf.numPages && !signal.aborted; number += 1) {
-      const canvas = await drawPage(await pdf.getPage(number));
+      const canvas = await drawPage(await pdf.getPage(number), shownWidth);
       if (!signal.aborted) onPage(canvas);
     }
   } finally {

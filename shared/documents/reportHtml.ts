@@ -11,15 +11,14 @@ const STYLE = `
   * { -webkit-print-color-adjust: exact; print-color-adjust: exact }
   body { margin: 0; padding: 9%; font: 10pt/1.45 sans-serif; color: ${ink.text} }
   header, footer { display: flex; justify-content: space-between; gap: 16pt }
-  header { padding-bottom: 6pt; border-bottom: 0.5pt solid ${ink.text} }
-  header b { font-size: 13pt }
+  header { font-size: 12pt; padding-bottom: 6pt; border-bottom: 0.5pt solid ${ink.text} }
   footer { margin-top: 32pt }
   h1 { margin: 14pt 0 0; font-size: 20pt }
   h2 { margin: 16pt 0 2pt; font-size: 11.5pt }
   table { width: 100%; margin: 8pt 0; border-collapse: collapse }
   th, td { padding: 2pt 0 }
   th { width: 40%; font-weight: normal; text-align: left }
-  th, footer, small { color: ${ink.muted} }
+  th, footer, small, header span { color: ${ink.muted} }
   .facts tr { border-bottom: 0.5pt solid ${ink.rule} }
   .bars th { width: 28% }
   .bars td:last-child { width: 12%; text-align: right }

@@ -75,7 +75,7 @@ export function drawBlock(sheet: Sheet, block: Block): void {
   switch (block.type) {
     case 'heading':
       sheet.y += BLOCK_GAP;
-      sheet.row([{ text: block.text, style: HEADING, share: 1 }], { padding: 2, keepWith: 70 });
+      sheet.row([{ text: block.text, style: HEADING, share: 1 }], { padding: 2, keepWith: 110 });
       return;
     case 'paragraph':
       sheet.row([{ text: block.text, style: BODY, share: 1 }]);

@@ -11,8 +11,8 @@ const SMALL: TextStyle = { size: 9, color: ink.muted };
 
 function drawLetterhead(sheet: Sheet, content: DocumentContent): void {
   sheet.row([
-    { text: content.institution, style: { size: 13, weight: 'bold' }, share: 2 },
-    { text: content.date, style: { size: 10, alignRight: true }, share: 1 },
+    { text: content.institution, style: { size: 12, weight: 'bold' }, share: 2 },
+    { text: content.date, style: { size: 12, color: ink.muted, alignRight: true }, share: 1 },
   ]);
   sheet.y += 6;
   sheet.rule(undefined, undefined, ink.text);

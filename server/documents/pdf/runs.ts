@@ -65,10 +65,19 @@ function inVisualOrder(groups: Group[], level = 0): Group[] {
   return stretches.flatMap((stretch) => (stretch[0]?.level === level ? stretch : inVisualOrder(stretch, level + 1)));
 }
 
+const directions = new Map<string, boolean>();
+
+/** Shaping is slow, and the direction depends only on a letter's script. */
+function isShapedRightToLeft({ font }: Face, [letter = '']: string): boolean {
+  const isReversed = directions.get(letter) ?? font.layout(letter).direction === 'rtl';
+  directions.set(letter, isReversed);
+  return isReversed;
+}
+
 function runOf({ parts, face, level, complex }: Group): Run {
   const text = parts.join('');
   // The shaper takes its direction from the script alone, which is wrong for Arabic digits and for punctuation.
-  const shapedRightToLeft = complex && face.font.layout(text).direction === 'rtl';
+  const shapedRightToLeft = complex && isShapedRightToLeft(face, parts[0] ?? '');
   if (shapedRightToLeft !== isRightToLeft(level)) return { face, text: [...parts].reverse().join('') };
   return { face, text, actualText: complex && !shapedRightToLeft ? text : undefined };
 }

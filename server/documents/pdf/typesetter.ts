@@ -80,16 +80,23 @@ export class Typesetter {
   }
 
   private wrapParagraph(paragraph: string, style: TextStyle, width: number): Cluster[][] {
-    const fits = (clusters: Cluster[]): boolean => this.widthOf(runsOf(withoutTrailingSpace(clusters)), style) <= width;
-    const clusters = clustersOf(paragraph, this.fonts, style.weight ?? 'regular');
-    if (fits(clusters)) return [clusters];
+    const measure = (clusters: Cluster[]): number => this.widthOf(runsOf(clusters), style);
+    const words = wordsOf(paragraph, clustersOf(paragraph, this.fonts, style.weight ?? 'regular'));
+    const pieces = words.flatMap((word) =>
+      measure(withoutTrailingSpace(word)) <= width ? [word] : word.map((one) => [one]),
+    );
 
-    const pieces = wordsOf(paragraph, clusters).flatMap((word) => (fits(word) ? [word] : word.map((one) => [one])));
-    const lines: Cluster[][] = [];
+    let line: Cluster[] = [];
+    let used = 0;
+    const lines = [line];
     for (const piece of pieces) {
-      const last = lines.at(-1);
-      if (last && fits([...last, ...piece])) last.push(...piece);
-      else lines.push([...piece]);
+      if (line.length > 0 && used + measure(withoutTrailingSpace(piece)) > width) {
+        line = [];
+        used = 0;
+        lines.push(line);
+      }
+      line.push(...piece);
+      used += measure(piece);
     }
     return lines;
   }
