@@ -108,7 +108,11 @@ export async function runSchedule(
   }
 
   async function save(run: Run, marker: string): Promise<void> {
-    const result = await work.save(run, marker);
+    const result = await work.save(run, marker).catch((error: unknown) => {
+      // The text stays in the editor, and goes out with a later save.
+      judge.noteDelayed([{ body: marker }]);
+      throw error;
+    });
     if (result === 'outcome') judge.noteOutcome(marker, clock.now());
     if (result !== 'nothing to do') judge.saved.add(marker);
   }

@@ -220,6 +220,20 @@ describe('recovery writes', () => {
     ]);
   });
 
+  test('keeping an outcome does not let the edit behind it write over a colleague’s notes', async () => {
+    const { planned, queue, workspace, serverLoan } = await inTheField();
+    await queue('executeRecoveryAction', { id: planned.id, body: { version: 1, outcome: 'Met the owner' } });
+    await queue('editRecoveryAction', { id: planned.id, body: { version: 1, notes: 'Mine' } });
+    await server.otherRecovery.call('editRecoveryAction', { id: planned.id, body: { version: 1, notes: 'Theirs' } });
+    await workspace.flush();
+    const [parked] = workspace.outbox.writes;
+    await workspace.resolve(parked, keepingWhole(parked, compareAction(parked).theirs, workspace.ports.newId));
+    await workspace.flush();
+
+    expect((await serverLoan()).recovery_actions).toMatchObject([{ outcome: 'Met the owner', notes: 'Theirs' }]);
+    expect(compareAction(workspace.outbox.writes[0]).edited).toEqual(['notes']);
+  });
+
   test('what the server’s rules would refuse is not queued', async () => {
     const { planned, queue, workspace } = await inTheField();
     const promise = { amount: '5', due_on: addDays(server.clock.today(), 31) };

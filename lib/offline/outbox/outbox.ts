@@ -3,7 +3,7 @@ import type { Ports } from '../ports';
 import type { Cache } from '../store/cache';
 import { mergeChanges } from './merge';
 import { OutboxStore, type OutboxContents } from './outboxStore';
-import { isConflict, sendableOf, type Change, type Refusal, type Write } from './write';
+import { isConflict, isEdit, sendableOf, type Change, type Refusal, type Write } from './write';
 
 /** Makes a change, given the last queued write of its record and the record's version after this device's writes. */
 export type ChangeMaker = (last: Write | undefined, version: number) => Change;
@@ -67,7 +67,10 @@ export class Outbox {
   /** The write goes last, so that a kill before then repeats these steps with the server's stored reply. */
   complete(sent: Write, version: number): Promise<void> {
     return this.editWrite(sent.id, async (write, later) => {
-      for (const next of later) if (!next.isSent) await this.store.put({ ...next, version });
+      // Settling a conflict moves a write onto someone else's version. An edit from before that must not follow it
+      // there, or it would write over their text unasked.
+      const following = later.filter((next) => next.version === write.version || !isEdit(next));
+      for (const next of following) if (!next.isSent) await this.store.put({ ...next, version });
       await this.store.noteOwnVersion(write.record.id, write.version, version);
       await this.store.remove([write.position]);
     });

@@ -56,6 +56,8 @@ export const UNSENT_VERSION = 0;
 
 export const isConflict = (write: Write): boolean => write.refusal?.status === 409;
 
+export const isEdit = ({ name }: Change): boolean => name === 'updateApplication' || name === 'editRecoveryAction';
+
 /** The id in the request's path, and the body. */
 export function requestOf(write: Write): { id: string; body: object } {
   switch (write.name) {
