@@ -49,7 +49,7 @@ test('a notice is planned, gets its letter, and is delivered', async ({ server, 
   await part(page, 'planned-action').click();
   await expect(part(page, 'action')).toContainText('StageFinalPay by31 Mar 2027');
   await button(page, 'Generate letter').click();
-  await expect(button(part(page, 'documents'), /Demand notice/)).toBeVisible();
+  await expect(button(part(page, 'documents'), /^Notice letter.*Ready/)).toBeVisible();
 
   await button(page, 'Execute').click();
   await tap(page, 'Delivered', 'Courier');

@@ -3,6 +3,9 @@ import type { Loan } from '@/shared/contract/loans';
 import { useOnlineWrite } from './data';
 import { useSubmit } from './useSubmit';
 
+/** A taken loan leaves its list, and the second half of a double tap must not take the one that moves up. */
+const DOUBLE_TAP_MS = 500;
+
 export interface Assignment {
   /** Resolves to whether it was done. The server refuses a loan that has left the officer shown on screen. */
   assign(loan: Pick<Loan, 'id' | 'assignee_id'>, officerId: string): Promise<boolean>;
@@ -19,7 +22,11 @@ export function useAssignLoan(): Assignment {
   const assign: Assignment['assign'] = (loan, assignee_id) =>
     run(() => {
       setLoanId(loan.id);
-      return write.run({ id: loan.id, body: { assignee_id, from_assignee_id: loan.assignee_id } });
+      const body = { assignee_id, from_assignee_id: loan.assignee_id };
+      return Promise.all([
+        write.run({ id: loan.id, body }),
+        new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
+      ]);
     });
 
   return { assign, pendingLoanId: isBusy ? loanId : null, error, reset };

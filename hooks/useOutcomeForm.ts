@@ -1,5 +1,12 @@
 import { useState } from 'react';
-import { DETAIL_NAMES, detailsTextOf, readDetails, suggestedDetails } from '@/lib/forms/actionDetails';
+import {
+  DETAIL_NAMES,
+  detailsTextOf,
+  mergeEdits,
+  readDetails,
+  suggestedDetails,
+  type Edits,
+} from '@/lib/forms/actionDetails';
 import { instantOf, planFulfilledBy, readOutcome, type OutcomeText } from '@/lib/forms/outcomeForm';
 import type { LoanDetail } from '@/shared/contract/loans';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
@@ -28,9 +35,10 @@ export interface OutcomeTarget {
 }
 
 export interface OutcomeForm {
+  loan: LoanDetail;
   text: OutcomeText;
   dirty: boolean;
-  change(edit: Partial<OutcomeText>): void;
+  change(edit: Edits<OutcomeText>): void;
   /** The planned action that saving executes. Without one, it adds an action that is already executed. */
   plan: RecoveryAction | undefined;
   /** The day on which it happened. */
@@ -42,25 +50,31 @@ export interface OutcomeForm {
   save(): Promise<boolean>;
 }
 
-export function useOutcomeForm(loan: LoanDetail, { type, actionId, call }: OutcomeTarget): OutcomeForm {
+/** Null until the loan has loaded. */
+export function useOutcomeForm(
+  loan: LoanDetail | undefined,
+  { type, actionId, call }: OutcomeTarget,
+): OutcomeForm | null {
   const [format, today, calendar] = [useFormat(), useToday(), useCalendar()];
   const { user } = useAccount();
   const { standingOf, warningsFor } = useFairContact();
   const submission = useSubmit(FIELDS);
   const [id] = useState(newId);
-  const [edits, setEdits] = useState<Partial<OutcomeText>>({});
+  const [edits, setEdits] = useState<Edits<OutcomeText>>({});
+  if (!loan) return null;
 
   const plan = actionId
     ? loan.recovery_actions.find((action) => action.id === actionId)
     : planFulfilledBy(type, loan.recovery_actions, user.id, today);
   const text: OutcomeText = {
     outcome: '',
-    details: detailsTextOf({ ...suggestedDetails(loan), ...plan?.details }, format.language),
+
     promisedAmount: toCents(loan.arrears) > 0 ? format.money(loan.arrears) : '',
     promisedOn: addDays(today, USUAL_PROMISE_DAYS),
     followUp: null,
     happened: null,
     ...edits,
+    details: { ...detailsTextOf({ ...suggestedDetails(loan), ...plan?.details }, format.language), ...edits.details },
     result: RESULTS_BY_TYPE[type].find((result) => result === edits.result) ?? null,
   };
 
@@ -77,20 +91,20 @@ export function useOutcomeForm(loan: LoanDetail, { type, actionId, call }: Outco
   const hasOutcome = text.result !== null || text.outcome.trim() !== '';
   const proposal = hasOutcome && wasOverdueOn(loan, day) ? proposeFollowUp(outcome, standing, today) : null;
 
-  function change(edit: Partial<OutcomeText>): void {
-    setEdits((before) => ({ ...before, ...edit }));
+  function change(edit: Edits<OutcomeText>): void {
+    setEdits((before) => mergeEdits(before, edit));
     submission.reset();
   }
 
-  async function queue(): Promise<void> {
+  const queue = async (): Promise<void> => {
     const followUp = proposal && text.followUp !== 'none' ? (text.followUp ?? proposal) : null;
     const execution = readOutcome(text, { type, at: happenedAt(), followUp, language: format.language });
     await (plan
       ? queueWrite('executeRecoveryAction', { id: plan.id, body: { ...execution, version: plan.version } }, loan)
       : queueWrite('addRecoveryAction', { id: loan.id, body: { id, type, execution } }, loan));
-  }
+  };
 
   const warnings = warningsFor(type, standing, at);
   const dirty = Object.keys(edits).length > 0;
-  return { text, dirty, change, plan, day, warnings, proposal, submission, save: () => submission.run(queue) };
+  return { loan, text, dirty, change, plan, day, warnings, proposal, submission, save: () => submission.run(queue) };
 }

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import {
   DETAIL_NAMES,
   detailsTextOf,
+  mergeEdits,
   readDetails,
   suggestedDetails,
+  type Edits,
   type DetailsText,
 } from '@/lib/forms/actionDetails';
 import type { LoanDetail } from '@/shared/contract/loans';
@@ -31,7 +33,7 @@ export interface PlanForm {
   id: string;
   text: PlanText;
   dirty: boolean;
-  change(edit: Partial<PlanText>): void;
+  change(edit: Edits<PlanText>): void;
   submission: Submission;
   save(): Promise<boolean>;
 }
@@ -43,22 +45,25 @@ export function usePlanForm(loan: LoanDetail, existing?: RecoveryAction): PlanFo
   const submission = useSubmit(FIELDS);
   const [id] = useState(() => existing?.id ?? newId());
   const [editedFrom, setEditedFrom] = useState<RecoveryAction>();
-  const [edits, setEdits] = useState<Partial<PlanText>>({});
+  const [edits, setEdits] = useState<Edits<PlanText>>({});
 
   // Until the first change the form follows the record, which may have come from the cache.
   const base = editedFrom ?? existing;
+
+  const type = edits.type ?? base?.type ?? 'call';
+  const startingDetails = base?.type === type ? base.details : suggestedDetails(loan);
   const text: PlanText = {
-    type: base?.type ?? 'call',
+    type,
     planned_on: base?.planned_on ?? today,
     assignee_id: base?.assignee_id ?? user.id,
     notes: base?.notes ?? '',
-    details: detailsTextOf({ ...suggestedDetails(loan), ...base?.details }, language),
     ...edits,
+    details: { ...detailsTextOf(startingDetails, language), ...edits.details },
   };
 
-  function change(edit: Partial<PlanText>): void {
+  function change(edit: Edits<PlanText>): void {
     setEditedFrom(base);
-    setEdits((before) => ({ ...before, ...edit }));
+    setEdits((before) => mergeEdits(before, edit));
     submission.reset();
   }
 

@@ -38,38 +38,35 @@ export function InstallmentRow({ installment, today, format, showsParts }: Props
 
   const state = stateOf();
   return (
-    <View accessible testID="installment" style={styles.row}>
-      <Row top>
-        <Text variant="caption" tabular style={styles.seq}>
-          {seq}
-        </Text>
-        <Text style={styles.date}>{format.day(due_date)}</Text>
-        <View style={styles.amount}>
-          <Text variant="strong" tabular>
-            {format.money(amount)}
+    <Row top accessible testID="installment" style={styles.row}>
+      <Text variant="caption" tabular style={styles.seq}>
+        {seq}
+      </Text>
+      <View style={styles.date}>
+        <Text>{format.day(due_date)}</Text>
+        {showsParts && (
+          <Text variant="caption">
+            {t('schedule.split', { principal: format.money(principal), interest: format.money(interest) })}
           </Text>
-          {state && (
-            <Text variant="label" tone={state.tone}>
-              {state.label}
-            </Text>
-          )}
-        </View>
-      </Row>
-      {showsParts && (
-        <Text variant="caption" style={styles.parts}>
-          {t('schedule.split', { principal: format.money(principal), interest: format.money(interest) })}
+        )}
+      </View>
+      <View style={styles.amount}>
+        <Text variant="strong" tabular>
+          {format.money(amount)}
         </Text>
-      )}
-    </View>
+        {state && (
+          <Text variant="label" tone={state.tone}>
+            {state.label}
+          </Text>
+        )}
+      </View>
+    </Row>
   );
 }
 
-const SEQ_WIDTH = 26;
-
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
-  seq: { minWidth: SEQ_WIDTH, flexShrink: 0, paddingTop: 2 },
-  date: { flexGrow: 1 },
-  amount: { alignItems: 'flex-end', flexShrink: 1 },
-  parts: { paddingLeft: SEQ_WIDTH + space.sm },
+  seq: { minWidth: 26, flexShrink: 0, paddingTop: 2 },
+  date: { flex: 1 },
+  amount: { alignItems: 'flex-end', maxWidth: '55%' },
 });

@@ -3,13 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { WaitingMark } from '@/components/sync/WaitingMark';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Fact } from '@/components/ui/Figures';
 import { IconTile } from '@/components/ui/Icon';
-import { Divider } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
-import { useOnline, useToday } from '@/hooks/data';
-import { useAssignLoan } from '@/hooks/useAssignLoan';
+import { useToday } from '@/hooks/data';
 import { useFairContact } from '@/hooks/useFairContact';
 import { useFormat } from '@/hooks/useFormat';
 import { useMayCall } from '@/hooks/useMayCall';
@@ -19,13 +15,12 @@ import type { LoanDetail } from '@/shared/contract/loans';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { isOverdue } from '@/shared/loans/delinquency';
 import { ActionBadge } from './ActionBadge';
+import { Assignee } from './Assignee';
 import { CallButton } from './CallButton';
-import { HandoverSheet } from './HandoverSheet';
 import { TYPE_ICONS } from './looks';
 import { openAction } from './openAction';
 import { OutcomeSheet } from './outcome/OutcomeSheet';
 import { PromiseRow } from './PromiseRow';
-import { TakeLoanButton } from './TakeLoanButton';
 
 /** Where a loan's recovery stands: whose it is, the latest promise and what is planned. */
 export function CaseCard({ loan }: { loan: LoanDetail }): ReactElement {
@@ -42,9 +37,7 @@ export function CaseCard({ loan }: { loan: LoanDetail }): ReactElement {
     <>
       {(overdue || planned.length > 0 || promise) && (
         <Card title={t('assignment.title')} testID="recovery-case">
-          <Fact label={t('assignment.officer')} value={loan.assignee_name ?? t('assignment.nobody')} />
-          {mayAct && loan.status === 'active' && <AssignmentButtons loan={loan} />}
-          {(promise || planned.length > 0 || (mayAct && overdue)) && <Divider />}
+          <Assignee loan={loan} />
           {promise && <PromiseRow promise={promise} />}
           {planned.map((action) => (
             <PlannedRow key={action.id} action={action} />
@@ -89,28 +82,5 @@ function PlannedRow({ action }: { action: RecoveryAction }): ReactElement {
       }
       onPress={() => openAction(action)}
     />
-  );
-}
-
-function AssignmentButtons({ loan }: { loan: LoanDetail }): ReactElement {
-  const { t } = useTranslation('recovery');
-  const online = useOnline();
-  const assignment = useAssignLoan();
-  const [isHandingOver, setIsHandingOver] = useState(false);
-  return (
-    <>
-      <ErrorNotice error={assignment.error} />
-      <ButtonRow>
-        {!loan.assignee_id && <TakeLoanButton loan={loan} assignment={assignment} />}
-        <Button
-          variant="secondary"
-          icon="swap-horizontal"
-          label={t('assignment.handOver')}
-          disabledReason={!online && t('assignment.offline')}
-          onPress={() => setIsHandingOver(true)}
-        />
-      </ButtonRow>
-      {isHandingOver && <HandoverSheet loan={loan} onClose={() => setIsHandingOver(false)} />}
-    </>
   );
 }

@@ -51,8 +51,8 @@ export function WorkCard({ item, assignment, onRecord }: Props): ReactElement {
           <WorkBadge item={item} />
         </Row>
         <Figures>
-          <Figure label={t('loans:arrears')} value={format.money(item.arrears)} tone="danger" />
-          <Figure label={t('loans:dpd')} value={format.number(item.dpd)} />
+          <Figure half label={t('loans:arrears')} value={format.money(item.arrears)} tone="danger" />
+          <Figure half label={t('loans:dpd')} value={format.number(item.dpd)} />
         </Figures>
         <Row wrap spread gap="xs">
           <LastWord item={item} />

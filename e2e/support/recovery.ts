@@ -42,6 +42,6 @@ export async function watchDialler(page: Page) {
 
 /** The loan on the server, once the device has sent all that it had queued. */
 export async function syncedLoan(page: Page, server, { id }) {
-  await expect(page.getByText('Waiting to sync').filter({ visible: true })).toHaveCount(0);
+  await expect(button(page, 'Sync: Everything is sent')).toBeVisible();
   return server.recovery.call('getLoan', { id });
 }

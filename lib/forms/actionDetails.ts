@@ -11,6 +11,13 @@ export type DetailName = keyof ActionDetails;
 /** The details of every type as they are typed, so that a change of type loses nothing. Empty is not given. */
 export type DetailsText = Record<DetailName, string>;
 
+/** What the user has changed in a form that has details. The rest follows the record. */
+export type Edits<Text> = Partial<Omit<Text, 'details'>> & { details?: Partial<DetailsText> };
+
+export function mergeEdits<Text>(before: Edits<Text>, edit: Edits<Text>): Edits<Text> {
+  return { ...before, ...edit, details: { ...before.details, ...edit.details } };
+}
+
 export const DETAIL_NAMES: readonly DetailName[] = Object.values(DETAILS_BY_TYPE).flat();
 
 export function detailsTextOf(details: ActionDetails, language: Language): DetailsText {

@@ -49,7 +49,9 @@ export function ActionCard({ action, promise }: Props): ReactElement {
         {executed_by_name ? <Fact label={t('fields.executed_by')} value={executed_by_name} /> : null}
         <Fact label={t('fields.planned_on')} value={format.day(action.planned_on)} />
         <Fact label={t('fields.assignee')} value={action.assignee_name} />
-        {detailLines(action.details).map((line) => <Fact key={line.label} {...line} />)}
+        {detailLines(action.details).map((line) => (
+          <Fact key={line.label} {...line} />
+        ))}
       </Column>
       <Words label={t('fields.outcome')} text={words.typedOutcome(action)} />
       <Words label={t('fields.notes')} text={action.notes} />

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoanBadge } from '@/components/loans/LoanBadge';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 import { joinParts } from '@/lib/i18n/joinParts';
@@ -14,7 +16,12 @@ export function LoanHeading({ loan, onPress }: { loan: Loan; onPress?: () => voi
     <ListRow
       title={loan.customer_name}
       subtitle={joinParts(loan.number, t('outcome.arrears', { amount: format.money(loan.arrears) }))}
-      trailing={<LoanBadge loan={loan} />}
+      trailing={
+        <Row gap="xs">
+          <LoanBadge loan={loan} />
+          {onPress && <Icon name="chevron-forward" size={16} tone="neutral" />}
+        </Row>
+      }
       onPress={onPress}
     />
   );

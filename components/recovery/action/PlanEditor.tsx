@@ -84,12 +84,22 @@ export function PlanEditor({ read, loan, action }: Props): ReactElement {
     <Screen back title={t(action ? 'action.edit' : 'action.add')} read={read} footer={footer}>
       <Card>
         <LoanHeading loan={loan} />
-        {text.type === 'visit' && <VisitBrief loan={loan} />}
       </Card>
       <Field label={t('fields.type')}>
-        <Pills label={t('fields.type')} options={typeOptions} value={text.type} onChange={(type) => change({ type })} />
+        <Pills
+          scroll
+          label={t('fields.type')}
+          options={typeOptions}
+          value={text.type}
+          onChange={(type) => change({ type })}
+        />
       </Field>
       <Warnings warnings={warnings} />
+      {text.type === 'visit' && (
+        <Card>
+          <VisitBrief loan={loan} />
+        </Card>
+      )}
       <DayChoice
         label={t('fields.planned_on')}
         shortcuts={['today', 'tomorrow', 'inThreeDays']}

@@ -19,7 +19,7 @@ interface Props {
   /** Also asks for what is known only afterwards: who was met, and how a notice was sent. */
   isOutcome?: boolean;
   errorOf: (field: DetailName) => string | undefined;
-  onChange: (text: DetailsText) => void;
+  onChange: (edit: Partial<DetailsText>) => void;
 }
 
 /** What one type of action asks for beyond its result. */
@@ -30,7 +30,7 @@ export function DetailFields({ type, loan, text, isOutcome, errorOf, onChange }:
     label: t(`fields.${name}`),
     value: text[name],
     error: errorOf(name),
-    onChange: (value: string) => onChange({ ...text, [name]: value }),
+    onChange: (value: string) => onChange({ [name]: value }),
   });
 
   switch (type) {

@@ -1,15 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitError } from '@/components/loans/SubmitError';
-import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Pills } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useFormat } from '@/hooks/useFormat';
-import { useOutcomeForm, type OutcomeTarget } from '@/hooks/useOutcomeForm';
+import type { OutcomeForm, OutcomeTarget } from '@/hooks/useOutcomeForm';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
-import type { LoanDetail } from '@/shared/contract/loans';
 import { MAX_NOTE_LENGTH, RESULTS_BY_TYPE } from '@/shared/recovery/vocabulary';
 import { DetailFields } from '../details/DetailFields';
 import { VisitBrief } from '../details/VisitBrief';
@@ -18,26 +15,12 @@ import { HappenedAt } from './HappenedAt';
 import { NextStep } from './NextStep';
 import { PromiseFields } from './PromiseFields';
 
-interface Props {
-  loan: LoanDetail;
-  target: OutcomeTarget;
-  onDirtyChange: (dirty: boolean) => void;
-  onSaved: () => void;
-}
-
-export function OutcomeFields({ loan, target, onDirtyChange, onSaved }: Props): ReactElement {
-  const { t } = useTranslation(['recovery', 'common']);
+export function OutcomeFields({ form, target }: { form: OutcomeForm; target: OutcomeTarget }): ReactElement {
+  const { t } = useTranslation('recovery');
   const [format, words] = [useFormat(), useRecoveryText()];
-  const form = useOutcomeForm(loan, target);
-  const { text, change, plan, submission, dirty } = form;
+  const { loan, text, change, plan, submission } = form;
   const { type, actionId, call } = target;
   const resultLabel = t(type === 'legal' ? 'fields.legalStage' : 'fields.result');
-
-  useEffect(() => onDirtyChange(dirty), [dirty, onDirtyChange]);
-
-  async function save(): Promise<void> {
-    if (await form.save()) onSaved();
-  }
 
   return (
     <>
@@ -56,7 +39,7 @@ export function OutcomeFields({ loan, target, onDirtyChange, onSaved }: Props): 
           onChange={(result) => change({ result })}
         />
       </Field>
-      {text.result === 'promise_to_pay' && <PromiseFields loan={loan} form={form} />}
+      {text.result === 'promise_to_pay' && <PromiseFields form={form} />}
       <DetailFields
         isOutcome
         type={type}
@@ -76,8 +59,6 @@ export function OutcomeFields({ loan, target, onDirtyChange, onSaved }: Props): 
       />
       <HappenedAt form={form} dialledAt={call?.at} />
       <NextStep form={form} />
-      <SubmitError submission={submission} />
-      <Button icon="checkmark" label={t('common:save')} busy={submission.isBusy} onPress={() => void save()} />
     </>
   );
 }

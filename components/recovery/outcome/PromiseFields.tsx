@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/ui/AmountField';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutcomeForm } from '@/hooks/useOutcomeForm';
-import type { LoanDetail } from '@/shared/contract/loans';
 import { promiseDateRange } from '@/shared/recovery/execution';
 import { DayChoice } from '../DayChoice';
 
-export function PromiseFields({ loan, form }: { loan: LoanDetail; form: OutcomeForm }): ReactElement {
+export function PromiseFields({ form }: { form: OutcomeForm }): ReactElement {
   const { t } = useTranslation('recovery');
   const format = useFormat();
-  const { text, change, submission } = form;
+  const { loan, text, change, submission } = form;
   const { earliest, latest } = promiseDateRange(form.day);
   const open = loan.promises.find(({ status }) => status === 'open');
   return (
@@ -24,7 +23,7 @@ export function PromiseFields({ loan, form }: { loan: LoanDetail; form: OutcomeF
       />
       <DayChoice
         label={t('promise.dueOn')}
-        shortcuts={['today', 'tomorrow', 'inThreeDays', 'inAWeek']}
+        shortcuts={['tomorrow', 'inThreeDays', 'inAWeek']}
         min={earliest}
         max={latest}
         value={text.promisedOn}

@@ -158,7 +158,7 @@ export const recovery = {
   },
   history: {
     title: 'Recovery history',
-    empty: 'Nothing has happened on this loan yet.',
+    empty: 'No recovery actions or payments yet.',
     plannedFor: '{{type}} planned for {{day}}',
     executed: '{{type}}: {{result}}',
     payment: 'Payment of {{amount}}',

@@ -157,7 +157,7 @@ export const recovery: typeof english = {
   },
   history: {
     title: 'Historial de cobranza',
-    empty: 'Aún no ha ocurrido nada en este préstamo.',
+    empty: 'Aún no hay gestiones de cobranza ni pagos.',
     plannedFor: '{{type}} para el {{day}}',
     executed: '{{type}}: {{result}}',
     payment: 'Pago de {{amount}}',
