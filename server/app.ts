@@ -1,5 +1,3 @@
-import { constants } from 'node:zlib';
-import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { endpoints } from '@/shared/contract';
@@ -30,7 +28,6 @@ const notFoundReply: express.RequestHandler = (_request, _response, next) => nex
 
 function api(context: Context): express.Router {
   const router = express.Router();
-  router.use(compression({ level: 4, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 3 } } }));
   router.use((request, response, next) => {
     // The time lets a phone correct its clock, and tells our reply from that of a Wi-Fi portal.
     response.setHeader('X-Server-Time', context.clock().toISOString()).setHeader('Cache-Control', 'no-store');

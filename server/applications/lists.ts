@@ -37,7 +37,7 @@ export function listApplications(
 /** `refusalOf('approve')` as a condition, for the queue and its counter. A test holds the two together. */
 export function awaitsApprover(userId: string | Placeholder, limit: string | Placeholder): SQL {
   const { amount, owner_ids, round_approver_ids } = applications;
-  return sql`${hasStatus('submitted')} and ${amount} <= ${limit} and ${userId}::uuid <> all(${owner_ids} || ${round_approver_ids})`;
+  return sql`${hasStatus('submitted')} and ${amount} <= ${limit} and ${userId}::uuid <> all(${owner_ids}) and ${userId}::uuid <> all(${round_approver_ids})`;
 }
 
 const queueOrder = [applications.submitted_at, applications.id];

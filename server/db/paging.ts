@@ -1,4 +1,4 @@
-import { and, desc, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable, SelectedFields } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { z } from 'zod';
@@ -15,13 +15,13 @@ export interface Segment {
   descending?: boolean;
 }
 
+type PagedTable = PgTable & { id: AnyPgColumn };
+
 /** The segment's place in the list, then the keys of the last row that was sent. */
 const cursorSchema = z.tuple([z.int().min(0)], z.string());
 type Cursor = z.infer<typeof cursorSchema>;
 
 const cursorProblem = (): Error => invalid({ cursor: 'cursor_invalid' });
-
-const encodeCursor = (cursor: Cursor): string => Buffer.from(JSON.stringify(cursor)).toString('base64url');
 
 function decodeCursor(text: string): Cursor {
   try {
@@ -37,41 +37,49 @@ const listOf = (parts: unknown[]): SQL =>
     sql`, `,
   );
 
+function selectIds(table: PagedTable, segment: Segment, index: number, after: string[], count: number): SQL {
+  const { where, keys, descending } = segment;
+  const order = listOf(keys.map((key) => (descending ? desc(key) : key)));
+  const rest =
+    after.length > 0 ? sql`(${listOf(keys)}) ${sql.raw(descending ? '<' : '>')} (${listOf(after)})` : undefined;
+  const position = sql.raw(String(index));
+  return sql`(
+    select ${table.id} as page_id, ${position} as page_segment, row_number() over (order by ${order}) as page_place,
+      json_build_array(${position}, ${listOf(keys.map((key) => sql`${key}::text`))})::text as page_cursor
+    from (select ${listOf([...new Set([table.id, ...keys])])} from ${table} where ${and(where, rest) ?? sql`true`}
+          order by ${order} limit ${count}) ${table})`;
+}
+
 /** Keyset paging: a page costs the same however deep it lies, and rows that come or go do not shift it. */
 export async function readPage<Columns extends SelectedFields>(
   db: Db,
   { cursor, limit }: PageQuery,
-  { table, columns }: { table: PgTable; columns: Columns },
+  { table, columns }: { table: PagedTable; columns: Columns },
   segments: readonly Segment[],
 ): Promise<Page<SelectResultFields<Columns>>> {
   const [start, ...after] = cursor ? decodeCursor(cursor) : [0];
   if (cursor && segments[start]?.keys.length !== after.length) throw cursorProblem();
 
-  const found: { item: SelectResultFields<Columns>; cursor: Cursor }[] = [];
-  for (const [index, { where, keys, descending }] of segments.entries()) {
-    if (index < start || found.length > limit) continue;
-    const resumes = index === start && after.length > 0;
-    const rest = resumes ? sql`(${listOf(keys)}) ${sql.raw(descending ? '<' : '>')} (${listOf(after)})` : undefined;
-    const selection: SelectedFields = {
-      ...columns,
-      page_keys: sql`array[${listOf(keys.map((key) => sql`${key}::text`))}]`,
-    };
-    const rows = await db
-      .select(selection)
-      .from(table)
-      .where(and(where, rest))
-      .orderBy(...keys.map((key) => (descending ? desc(key) : key)))
-      .limit(limit + 1 - found.length)
-      .catch((error: unknown) => {
-        throw resumes && isDataException(error) ? cursorProblem() : error;
-      });
-    for (const { page_keys, ...item } of rows) {
-      found.push({ item: item as SelectResultFields<Columns>, cursor: [index, ...(page_keys as string[])] });
-    }
-  }
+  // PostgreSQL runs the limited branches of a union in order, and never starts those that the page does not reach.
+  const branches = segments
+    .slice(start)
+    .map((segment, index) => selectIds(table, segment, start + index, index === 0 ? after : [], limit + 1));
+  const page = sql`(select * from (${sql.join(branches, sql` union all `)}) branches limit ${limit + 1}) page`;
+  const selection: SelectedFields = { ...columns, page_cursor: sql`page_cursor` };
+  const rows = await db
+    .select(selection)
+    .from(table)
+    .innerJoin(page, eq(table.id, sql`page_id`))
+    .orderBy(sql`page_segment, page_place`)
+    .catch((error: unknown) => {
+      throw cursor && isDataException(error) ? cursorProblem() : error;
+    });
 
-  const last = found.length > limit ? found[limit - 1] : undefined;
-  return { items: found.slice(0, limit).map(({ item }) => item), next_cursor: last ? encodeCursor(last.cursor) : null };
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(({ page_cursor, ...item }) => item as SelectResultFields<Columns>),
+    next_cursor: last ? Buffer.from(String(last.page_cursor)).toString('base64url') : null,
+  };
 }
 
 /** Pages a short list that is already in memory, such as the parts of one record. */

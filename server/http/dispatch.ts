@@ -10,6 +10,7 @@ import type { Db } from '../db/database';
 import { bodyReader, parseJson } from './body';
 import { onceForKey } from './idempotency';
 import { FileReply, type Route } from './route';
+import { sendJson } from './sendJson';
 
 function idOf(request: express.Request): string {
   if (request.params.id === undefined) return '';
@@ -27,6 +28,7 @@ function queryOf(request: express.Request): object {
 export function dispatch(context: Context, route: Route): express.RequestHandler {
   const endpoint: Endpoint = endpoints[route.name];
   const readBody = bodyReader(endpoint.bodyLimit);
+  const { status = 200 } = endpoint;
   const { calendar, settings } = context;
 
   return async (request, response) => {
@@ -70,14 +72,10 @@ export function dispatch(context: Context, route: Route): express.RequestHandler
     if (user && isWrite(endpoint)) {
       const json = await context.db.transaction((transaction) => write(transaction, user.id));
       for (const callback of committed) callback();
-      response
-        .status(endpoint.status ?? 200)
-        .type('json')
-        .send(json);
-      return;
+      return sendJson(request, response.status(status), json);
     }
     const reply = await handle(context.db);
     if (reply instanceof FileReply) response.attachment(reply.fileName).type('pdf').send(Buffer.from(reply.bytes));
-    else response.status(endpoint.status ?? 200).json(reply);
+    else await sendJson(request, response.status(status), JSON.stringify(reply));
   };
 }

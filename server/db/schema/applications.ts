@@ -59,8 +59,9 @@ export const applications = pgTable(
     index('applications_open_by_owner')
       .on(table.owner_id, table.status, table.updated_at, table.id)
       .where(isOneOf(table.status, ['draft', 'returned', 'submitted', 'approved'])),
+    // With all that the queue's condition reads, so that its counter needs no visit to the table.
     index('applications_queue')
-      .on(table.submitted_at, table.id)
+      .on(table.submitted_at, table.id, table.amount, table.owner_ids, table.round_approver_ids)
       .where(isOneOf(table.status, ['submitted'])),
     index('applications_by_decision')
       .on(table.decided_at, table.submitted_at, table.product)
