@@ -63,8 +63,8 @@ test.describe('with a name that no font has', () => {
   // The icon font stands in for the font of a rare script.
   const rareFont = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
   test.use({
-    serverOptions: async ({}, provide) => {
-      const fontsDir = mkdtempSync(path.join(os.tmpdir(), 'fonts-'));
+    serverOptions: async ({ browserName }, provide) => {
+      const fontsDir = mkdtempSync(path.join(os.tmpdir(), `fonts-${browserName}-`));
       await provide({ env: { FONTS_DIR: fontsDir } });
       rmSync(fontsDir, { recursive: true });
     },

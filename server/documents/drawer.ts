@@ -18,7 +18,7 @@ const IDLE_MS = 60_000;
 /** Draws one document at a time on a thread of its own, which ends when idle to give its memory back. */
 export class Drawer {
   private worker?: Worker;
-  private idleTimer?: NodeJS.Timeout;
+  private idleTimer?: ReturnType<typeof setTimeout>;
 
   async draw(request: DrawRequest): Promise<DrawReply> {
     clearTimeout(this.idleTimer);

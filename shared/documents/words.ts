@@ -5,11 +5,11 @@ export const NOTHING = '—';
 
 const en = {
   page: 'Page {page} of {pages}',
-  reference: (reference: string) => `Reference ${reference}`,
-  dear: (name: string) => `Dear ${name},`,
-  signedFor: (institution: string) => `For ${institution}`,
-  months: (count: number) => (count === 1 ? '1 month' : `${count} months`),
-  yearly: (rate: string) => `${rate} a year`,
+  reference: (reference: string): string => `Reference ${reference}`,
+  dear: (name: string): string => `Dear ${name},`,
+  signedFor: (institution: string): string => `For ${institution}`,
+  months: (count: number): string => (count === 1 ? '1 month' : `${count} months`),
+  yearly: (rate: string): string => `${rate} a year`,
   products: { term_loan: 'Term loan', overdraft: 'Overdraft', mortgage: 'Mortgage' },
   collateralTypes: { property: 'Property', vehicle: 'Vehicle', deposit: 'Deposit', guarantee: 'Guarantee' },
   application: 'Application',
