@@ -150,12 +150,13 @@ test.each(['officer', 'recovery'] as const)('an exported TAT report is closed to
   }
 });
 
-test('no route shows a draft to anyone but its owner', async () => {
+test.each(['draft', 'withdrawn'])('no route shows an unsubmitted application to others: %s', async (status) => {
   const secret = 'A purpose that only the owner knows';
   const draft = await server.make.application({
     purpose: secret,
     collateral: [{ type: 'vehicle', description: secret }],
   });
+  if (status === 'withdrawn') await server.officer.call('withdrawApplication', { id: draft.id });
   const aims = [
     { id: draft.id },
     { id: draft.customer_id },
