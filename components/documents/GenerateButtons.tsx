@@ -9,7 +9,7 @@ import type { Application } from '@/shared/contract/applications';
 import { APPLICATION_DOCUMENT_KINDS, type ApplicationDocumentKind } from '@/shared/contract/documents';
 import { applicationDocumentRefusal, mayGenerate } from '@/shared/documents/rules';
 
-export type DocumentedApplication = Pick<Application, 'id' | 'status'>;
+export type DocumentedApplication = Pick<Application, 'id' | 'status' | 'submitted_at'>;
 
 /** The documents that this user can generate for the application now. */
 export function GenerateButtons({ application }: { application: DocumentedApplication }): ReactElement | null {

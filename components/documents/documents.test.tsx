@@ -22,7 +22,10 @@ const PDF = '%PDF-1.4 Dear Baraka Textiles';
 
 function fakeWith(status, documentFields?) {
   const customer = customerRecord();
-  const application = applicationRecord(customer, { status, submitted_at: new Date().toISOString() });
+  const application = applicationRecord(customer, {
+    status,
+    submitted_at: status === 'draft' ? null : new Date().toISOString(),
+  });
   const document = documentRecord({ status: 'ready', application_id: application.id, ...documentFields });
   const api = startFakeApi({
     customers: [customer],

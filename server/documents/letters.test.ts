@@ -67,6 +67,10 @@ describe('an application’s documents', () => {
     const ask = await server.otherOfficer.send('createApplicationDocument', { id, body: { kind: 'memorandum' } });
     const list = await server.otherOfficer.send('listApplicationDocuments', { id });
     expect([ask.status, list.status]).toEqual([404, 404]);
+
+    await server.officer.call('withdrawApplication', { id });
+    const own = await server.officer.send('createApplicationDocument', { id, body: { kind: 'memorandum' } });
+    expect(own.body.code).toBe('memorandum_needs_submission');
   });
 
   it('show the data as of their request, and never change', async () => {

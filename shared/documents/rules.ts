@@ -33,10 +33,11 @@ export function referenceOf(kind: DocumentKind, id: string): string {
 /** Why the application cannot have this document now, or null when it can. */
 export function applicationDocumentRefusal(
   kind: ApplicationDocumentKind,
-  application: Pick<Application, 'status'>,
+  application: Pick<Application, 'status' | 'submitted_at'>,
 ): MessageCode | null {
   if (kind === 'offer_letter') return application.status === 'approved' ? null : 'offer_needs_approval';
-  return application.status === 'draft' ? 'memorandum_needs_submission' : null;
+  // All staff can read a memorandum, and a draft stays private even once it is withdrawn.
+  return application.submitted_at === null ? 'memorandum_needs_submission' : null;
 }
 
 /** Why the action cannot have a letter today, or null when it can. */

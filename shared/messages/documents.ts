@@ -2,8 +2,8 @@ import { defineMessages } from './define';
 
 export const documentMessages = defineMessages({
   memorandum_needs_submission: {
-    en: 'A draft has no memorandum. Submit it first.',
-    es: 'Un borrador no tiene memorando. Envíelo primero.',
+    en: 'A memorandum needs an application that has been submitted',
+    es: 'El memorando requiere una solicitud que se haya enviado',
   },
   offer_needs_approval: {
     en: 'An offer letter needs an approved application',
