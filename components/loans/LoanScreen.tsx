@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddActionButton } from '@/components/recovery/AddActionButton';
 import { CaseCard } from '@/components/recovery/CaseCard';
@@ -35,10 +35,7 @@ export function LoanScreen({ id }: { id: string }): ReactElement {
             <ParkedNotice id={loan.id} />
             <LoanSummary loan={loan} />
             <CaseCard loan={loan} />
-            {mayRecover && <HistoryCard loan={loan} />}
-            <PaymentsCard loan={loan} />
-            <ScheduleCard loan={loan} />
-            {!mayRecover && <HistoryCard loan={loan} />}
+            <Records loan={loan} historyFirst={mayRecover} />
             {recording && (
               <PaymentSheet loan={loan} settle={recording === 'settlement'} onClose={() => setRecording(null)} />
             )}
@@ -46,6 +43,20 @@ export function LoanScreen({ id }: { id: string }): ReactElement {
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+/** The long lists start below the fold, so they are drawn just after the screen has opened. */
+function Records({ loan, historyFirst }: { loan: LoanDetail; historyFirst: boolean }): ReactElement | null {
+  const hasOpened = useDeferredValue(true, false);
+  if (!hasOpened) return null;
+  return (
+    <>
+      {historyFirst && <HistoryCard loan={loan} />}
+      <PaymentsCard loan={loan} />
+      <ScheduleCard loan={loan} />
+      {!historyFirst && <HistoryCard loan={loan} />}
+    </>
   );
 }
 

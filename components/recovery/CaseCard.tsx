@@ -45,6 +45,7 @@ export function CaseCard({ loan }: { loan: LoanDetail }): ReactElement {
           {mayAct && overdue && (
             <ButtonRow>
               <CallButton
+                variant={loan.assignee_id ? 'primary' : 'secondary'}
                 target={about}
                 phone={loan.customer.phone}
                 standing={standingOf(loan.recovery_actions)}

@@ -81,7 +81,7 @@ export function PlanEditor({ read, loan, action }: Props): ReactElement {
     </>
   );
   return (
-    <Screen back title={t(action ? 'action.edit' : 'action.add')} read={read} footer={footer}>
+    <Screen back title={t(action ? 'action.edit' : 'action.add')} read={read} footer={next !== 'execute' && footer}>
       <Card>
         <LoanHeading loan={loan} />
       </Card>

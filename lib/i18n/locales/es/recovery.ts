@@ -1,7 +1,7 @@
 import type { recovery as english } from '../en/recovery';
 
 export const recovery: typeof english = {
-  title: 'Gestión de cobranza',
+  title: 'Gestión',
   listFilter: 'Lista de trabajo',
   lists: { today: 'Hoy', planned: 'Previstas', promises: 'Promesas', mine: 'Míos', unassigned: 'Sin asignar' },
   empty: {
@@ -177,7 +177,7 @@ export const recovery: typeof english = {
   month: {
     title: 'Mi mes',
     since: 'Desde el {{day}}',
-    contacts: 'Contactos hechos',
+    contacts: 'Contactos',
     promisesKept: 'Promesas cumplidas',
     keptOf: '{{kept}} de {{judged}}',
     paid: 'Cobrado en mis préstamos',
