@@ -1,3 +1,4 @@
+import '@/lib/i18n';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { RootNavigator } from '@/components/navigation/RootNavigator';

@@ -153,3 +153,17 @@ test('after a decision the next application is one tap away', async ({ server, o
   await button(page, 'Next in queue').click();
   await expect(part(page, 'application-summary')).toContainText('41,000.00');
 });
+
+test('a tap outside a sheet closes it, and asks first once something is typed', async ({ server, openAs }) => {
+  const { id } = await server.make.application({ status: 'submitted' });
+  const page = await openAs(server.approver, `/applications/${id}`);
+  await button(page, 'Return').click();
+  await field(sheet(page), 'Comment').fill('Half a thought');
+  await page.mouse.click(200, 100);
+  await button(part(page, 'confirm'), 'Keep editing').click();
+  await expect(field(sheet(page), 'Comment')).toHaveValue('Half a thought');
+
+  await field(sheet(page), 'Comment').clear();
+  await page.mouse.click(200, 100);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

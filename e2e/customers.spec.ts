@@ -78,3 +78,17 @@ test('an edit that meets a newer version keeps both changes after a reload', asy
   await expect(text(page, '12 Mill Road')).toBeVisible();
   await expect(text(page, '+1 202 555 0199')).toBeVisible();
 });
+
+test('a save whose reply is lost, corrected and saved again, leaves one customer', async ({ server, openAs }) => {
+  const page = await openAs(server.officer, '/customers');
+  await enterCustomer(page, 'Mary Otieno', 'AB123');
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/api/customers', loseReply, { times: 1 });
+  await button(page, 'Save').click();
+  await expect(text(page, 'No connection')).toBeVisible();
+
+  await field(page, 'Name').fill('Mary Wanjiku Otieno');
+  await button(page, 'Retry').click();
+  await expect(part(page, 'total-exposure')).toBeVisible();
+  expect(await server.sql('select name from customers')).toEqual([{ name: 'Mary Wanjiku Otieno' }]);
+});

@@ -7,7 +7,7 @@ import {
   type CustomerErrors,
   type CustomerText,
 } from '@/lib/forms/customerForm';
-import type { Customer } from '@/shared/contract/customerRecord';
+import type { Customer, CustomerFields } from '@/shared/contract/customerRecord';
 import { newId, useOnlineWrite } from './data';
 import { useLanguage } from './useLanguage';
 
@@ -17,7 +17,7 @@ export interface CustomerForm {
   dirty: boolean;
   isSaving: boolean;
   /** Why the last save failed. */
-  failure: Error | null;
+  failure: unknown;
   change(edit: Partial<CustomerText>): void;
   /** Resolves to null when the form or the server refused it. */
   save(): Promise<Customer | null>;
@@ -34,13 +34,13 @@ export function useCustomerForm(existing?: Customer): CustomerForm {
   const [editedFrom, setEditedFrom] = useState<Customer>();
   const [edits, setEdits] = useState<Partial<CustomerText>>({});
   const [errors, setErrors] = useState<CustomerErrors>({});
+  const [failure, setFailure] = useState<unknown>(null);
 
   // Until the first keystroke the form follows the record, which may have come from the cache.
   const base = editedFrom ?? existing;
-  const write = existing ? update : create;
   const original = customerTextOf(base, language);
   const text = { ...original, ...edits };
-  const current = write.error instanceof ApiError && write.error.code === 'stale_version' && write.error.current;
+  const current = failure instanceof ApiError && failure.code === 'stale_version' && failure.current;
 
   function change(edit: Partial<CustomerText>): void {
     setEditedFrom(base);
@@ -48,16 +48,25 @@ export function useCustomerForm(existing?: Customer): CustomerForm {
     setErrors((before) => Object.fromEntries(Object.entries(before).filter(([field]) => !(field in edit))));
   }
 
+  async function send(fields: CustomerFields): Promise<Customer> {
+    if (base) return update.run({ id: base.id, body: { ...fields, version: base.version } });
+    return create.run({ body: { ...fields, id } }).catch((error: unknown) => {
+      // An earlier try was saved though its reply was lost, and the form has been changed since.
+      if (!(error instanceof ApiError && error.code === 'id_taken')) throw error;
+      return update.run({ id, body: { ...fields, version: (error.current as Customer).version } });
+    });
+  }
+
   async function save(): Promise<Customer | null> {
     const reading = readCustomerText(text, language);
     setErrors(reading.ok ? {} : reading.errors);
+    setFailure(null);
     if (!reading.ok) return null;
     try {
-      return await (base
-        ? update.run({ id: base.id, body: { ...reading.fields, version: base.version } })
-        : create.run({ body: { ...reading.fields, id } }));
+      return await send(reading.fields);
     } catch (error) {
-      if (error instanceof ApiError) setErrors(error.fieldCodes ?? {});
+      setFailure(error);
+      if (error instanceof ApiError) setErrors(error.fieldCodes);
       return null;
     }
   }
@@ -65,16 +74,16 @@ export function useCustomerForm(existing?: Customer): CustomerForm {
   function reload(): void {
     setEdits(changedCustomerText(original, text));
     setEditedFrom(current as Customer);
-    write.reset();
+    setFailure(null);
   }
 
-  const refusedByField = write.error instanceof ApiError && write.error.code === 'invalid';
+  const refusedByField = failure instanceof ApiError && failure.code === 'invalid';
   return {
     text,
     errors,
     dirty: Object.keys(changedCustomerText(original, text)).length > 0,
-    isSaving: write.isPending,
-    failure: refusedByField ? null : write.error,
+    isSaving: create.isPending || update.isPending,
+    failure: refusedByField ? null : failure,
     change,
     save,
     reload: current ? reload : null,

@@ -36,6 +36,7 @@ export function RoleTabs(): ReactElement {
   return (
     <AboveTabBarContext value>
       <Tabs
+        safeAreaInsets={{ left: 0, right: 0 }}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: colors.primary,

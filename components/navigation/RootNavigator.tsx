@@ -7,6 +7,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useSession } from '@/hooks/data';
+import { useLanguage } from '@/hooks/useLanguage';
 import { restoreLanguage } from '@/lib/i18n';
 import { stackOptions } from './stackOptions';
 
@@ -17,6 +18,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Holds the splash until fonts, language and session are known, then shows Sign-in or the app. */
 export function RootNavigator(): ReactElement | null {
   const { status } = useSession();
+  const language = useLanguage();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [languageKnown, setLanguageKnown] = useState(false);
   // A browser swaps fonts in by itself.
@@ -30,6 +32,11 @@ export function RootNavigator(): ReactElement | null {
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
+
+  useEffect(() => {
+    // It tells a screen reader which voice to use.
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
 
   if (!ready) return null;
   return (

@@ -1,12 +1,15 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { SessionWarning } from '@/components/sync/SessionWarning';
 import { preloadSheetPanel } from '@/components/ui/loadSheetPanel';
+import { colors } from '@/constants/theme';
 import { useSession } from '@/hooks/data';
 import { stackOptions } from './stackOptions';
 
 /** Long enough for the first screen to have drawn. */
-const PRELOAD_AFTER_MS = 1500;
+const PRELOAD_AFTER_MS = 500;
 
 /** Everything behind Sign-in. */
 export function StaffNavigator(): ReactElement | null {
@@ -20,9 +23,11 @@ export function StaffNavigator(): ReactElement | null {
   // The guard removes these screens a moment after the session ends, and they cannot draw without one.
   if (!user) return null;
   return (
-    <>
+    <SafeAreaView edges={['left', 'right']} style={styles.page}>
       <Stack key={user.id} screenOptions={stackOptions} />
       <SessionWarning />
-    </>
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } });

@@ -29,8 +29,7 @@ export function SheetPanel(props: SheetProps & { swipeToClose: boolean }): React
   return (
     <GestureHandlerRootView style={styles.scrim}>
       <KeyboardInset style={styles.fill}>
-        <View style={styles.fill}>
-          <Pressable style={StyleSheet.absoluteFill} onPress={onClose} accessible={false} tabIndex={-1} aria-hidden />
+        <View style={styles.fill} collapsable={false}>
           <BottomSheet
             accessible={false}
             accessibilityRole="none"
@@ -64,6 +63,14 @@ export function SheetPanel(props: SheetProps & { swipeToClose: boolean }): React
               </View>
             )}
           </BottomSheet>
+          {/* Last, so that the focus goes to the sheet and not to what lies behind it. */}
+          <Pressable
+            style={[StyleSheet.absoluteFill, styles.behind]}
+            onPress={onClose}
+            accessible={false}
+            tabIndex={-1}
+            aria-hidden
+          />
         </View>
       </KeyboardInset>
     </GestureHandlerRootView>
@@ -80,6 +87,7 @@ function Handle(): ReactElement {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  behind: { zIndex: -1 },
   fill: { flex: 1 },
   sheet: { backgroundColor: colors.card, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   handle: { alignItems: 'center', paddingTop: 10, paddingBottom: space.xs },
