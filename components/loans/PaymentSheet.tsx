@@ -63,8 +63,19 @@ export function PaymentSheet({ loan, settle, onClose }: Props): ReactElement {
     );
   }
 
+  const footer = (
+    <>
+      <SubmitError submission={submission} />
+      <Button
+        icon="checkmark"
+        label={t(settle ? 'payment.saveSettlement' : 'payment.save')}
+        disabledReason={!online && t('payments.offline')}
+        onPress={() => void submission.run(send)}
+      />
+    </>
+  );
   return (
-    <Sheet {...heading} dirty={text.amount !== '' || text.reference !== ''} busy={submission.isBusy}>
+    <Sheet {...heading} footer={footer} dirty={text.amount !== '' || text.reference !== ''} busy={submission.isBusy}>
       {!settle && (
         <>
           <AmountField
@@ -94,13 +105,6 @@ export function PaymentSheet({ loan, settle, onClose }: Props): ReactElement {
         value={text.reference}
         error={submission.errorOf('reference')}
         onChange={(reference) => change({ reference })}
-      />
-      <SubmitError submission={submission} />
-      <Button
-        icon="checkmark"
-        label={t(settle ? 'payment.saveSettlement' : 'payment.save')}
-        disabledReason={!online && t('payments.offline')}
-        onPress={() => void submission.run(send)}
       />
     </Sheet>
   );

@@ -47,6 +47,7 @@ export function OutcomeSheet({ target, onClose }: Props): ReactElement {
   );
   return (
     <Sheet
+      footer={footer}
       title={t(`outcome.titles.${type}`, { name: target.customerName })}
       subtitle={subtitle}
       dirty={form?.dirty}
@@ -56,7 +57,6 @@ export function OutcomeSheet({ target, onClose }: Props): ReactElement {
         <Pills scroll label={t('fields.type')} options={typeOptions} value={type} onChange={setType} />
       )}
       {form ? <OutcomeFields form={form} target={{ ...target, type }} /> : <NotLoaded read={read} />}
-      {footer}
     </Sheet>
   );
 }

@@ -10,9 +10,6 @@ import { handOver } from '@/shared/recovery/assignment';
 import { buildWorklist } from '@/shared/recovery/worklist';
 import { addAction, cancelAction, editAction, executeAction } from '@/shared/recovery/writes';
 
-// On Android the picker looks for its native module as soon as it is imported.
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
-
 const calendar = createCalendar(new Intl.DateTimeFormat(WALL_CLOCK_LOCALE, wallClockOptions(institution.time_zone)));
 
 export const today = () => calendar.dayOf(new Date());
