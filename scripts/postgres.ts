@@ -54,6 +54,14 @@ export async function startPostgres(
   const flags = Object.entries(settings).map(([name, value]) => `-c ${name}=${value}`);
   const start = (): Promise<void> => run('pg_ctl', '-l', 'log', '-t', '600', '-o', flags.join(' '), 'start');
   await start();
+  const stop = async (): Promise<void> => {
+    process.off('SIGINT', stopAndExit);
+    await run('pg_ctl', '-m', options.keepIn ? 'fast' : 'immediate', '-t', '600', 'stop');
+    if (!options.keepIn) fs.rmSync(directory, { recursive: true });
+  };
+  // It runs as a daemon, so Ctrl-C would not reach it.
+  const stopAndExit = (): void => void stop().finally(() => process.exit(130));
+  process.on('SIGINT', stopAndExit);
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
@@ -61,9 +69,6 @@ export async function startPostgres(
       await run('pg_ctl', '-m', mode, 'stop');
       await start();
     },
-    async stop() {
-      await run('pg_ctl', '-m', options.keepIn ? 'fast' : 'immediate', '-t', '600', 'stop');
-      if (!options.keepIn) fs.rmSync(directory, { recursive: true });
-    },
+    stop,
   };
 }

@@ -20,7 +20,7 @@ export function webApp(webDir: string): express.Router {
   return express.Router().use(files, (request, response, next) => {
     // Any other page is a screen of the app. A missing file stays missing.
     if (path.extname(request.path)) return next();
-    request.url = '/';
+    request.url = '/index.html';
     return files(request, response, next);
   });
 }
