@@ -5,7 +5,11 @@ const projectFor = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  setupFiles: ['<rootDir>/lib/offline/testing/nativeMocks.ts', '<rootDir>/lib/testing/uiMocks.ts'],
+  setupFiles: [
+    '<rootDir>/lib/offline/testing/nativeMocks.ts',
+    '<rootDir>/lib/documents/testing/nativeMocks.ts',
+    '<rootDir>/lib/testing/uiMocks.ts',
+  ],
   setupFilesAfterEnv: ['<rootDir>/lib/testing/setup.ts'],
 });
 

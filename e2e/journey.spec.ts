@@ -77,3 +77,22 @@ test('turning a tablet keeps the open application and the comment being typed', 
   await button(page, 'Back').click();
   await expect(text(page, 'Nothing is waiting for your approval')).toBeVisible();
 });
+
+test('at 320 points the chosen filter and the whole sheet are in view', async ({ server, openAs }) => {
+  await server.make.application({ status: 'approved' });
+  const page = await openAs(server.officer);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await button(page, 'Ready to disburse: 1').click();
+  await expect(page.getByRole('radio', { name: 'To disburse' })).toBeInViewport({ ratio: 1 });
+
+  await button(page, /Baraka Textiles/).click();
+  await button(page, 'Mark disbursed').click();
+  await field(sheet(page), 'Comment (optional)').focus();
+  await button(sheet(page), 'Close').hover();
+  const pushedAside = (dialog) =>
+    [...dialog.querySelectorAll('*')].filter(
+      (node) => node.scrollTop > 0 && getComputedStyle(node).overflowY === 'hidden',
+    ).length;
+  expect(await sheet(page).evaluate(pushedAside)).toBe(0);
+  await expect(sheet(page).getByRole('heading')).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { colors, layout, radius, space } from '@/constants/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,12 +15,26 @@ interface Props<Value> {
   options: readonly (Option<Value> & { count?: number | string })[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** One line that scrolls sideways, for filters. Otherwise the pills wrap. */
+  /** One line that scrolls sideways, for filters, with the chosen pill kept in view. Otherwise the pills wrap. */
   scroll?: boolean;
 }
 
 /** One choice among a few, all in view. */
 export function Pills<Value>({ label, options, value, onChange, scroll }: Props<Value>): ReactElement {
+  const strip = useRef<ScrollView>(null);
+  const [stripWidth, setStripWidth] = useState(0);
+  const [centers, setCenters] = useState<Record<string, number>>({});
+  const chosenCenter = centers[String(value)];
+
+  useEffect(() => {
+    if (chosenCenter === undefined || stripWidth === 0) return;
+    strip.current?.scrollTo({ x: Math.max(0, space.lg + chosenCenter - stripWidth / 2) });
+  }, [chosenCenter, stripWidth]);
+
+  function measure(option: Option<Value>, { x, width }: LayoutRectangle): void {
+    setCenters((known) => ({ ...known, [String(option.value)]: x + width / 2 }));
+  }
+
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, !scroll && styles.wrap]}>
       {options.map((option) => {
@@ -30,6 +44,7 @@ export function Pills<Value>({ label, options, value, onChange, scroll }: Props<
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
+            onLayout={scroll ? (event) => measure(option, event.nativeEvent.layout) : undefined}
             onPress={() => onChange(option.value)}
             style={[styles.pill, chosen && styles.chosen]}
           >
@@ -44,6 +59,8 @@ export function Pills<Value>({ label, options, value, onChange, scroll }: Props<
   if (!scroll) return group;
   return (
     <ScrollView
+      ref={strip}
+      onLayout={(event) => setStripWidth(event.nativeEvent.layout.width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

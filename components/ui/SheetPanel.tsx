@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, Platform, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radius, space } from '@/constants/theme';
@@ -15,17 +15,24 @@ export interface SheetProps {
   subtitle?: string;
   /** A request is under way: the sheet shows a spinner and cannot be closed. */
   busy?: boolean;
+  /** The main action of a tall sheet. It stays in view while the rest scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 const ANIMATION = { duration: 220 };
 
+/** A browser scrolls a merely hidden overflow to reach the focus while the sheet slides in, and leaves it scrolled. */
+const UNSCROLLABLE: object | undefined = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } });
+
 export function SheetPanel(props: SheetProps & { swipeToClose: boolean }): ReactElement {
-  const { title, subtitle, busy, swipeToClose, onClose, children } = props;
+  const { title, subtitle, busy, footer, swipeToClose, onClose, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const centered = { marginHorizontal: Math.max(0, (width - layout.readable) / 2) };
+  const aboveHomeBar = { paddingBottom: insets.bottom + space.lg };
   return (
     <GestureHandlerRootView style={styles.scrim}>
       <KeyboardInset style={styles.fill}>
@@ -41,10 +48,11 @@ export function SheetPanel(props: SheetProps & { swipeToClose: boolean }): React
             onClose={onClose}
             handleComponent={Handle}
             backgroundComponent={null}
-            style={[styles.sheet, { marginHorizontal: Math.max(0, (width - layout.readable) / 2) }]}
+            containerStyle={UNSCROLLABLE}
+            style={[styles.sheet, centered]}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <Column style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+              <Column style={[styles.content, !footer && aboveHomeBar]}>
                 <Row top>
                   <Column gap="none" grow style={styles.heading}>
                     <Text variant="display" role="heading">
@@ -72,6 +80,11 @@ export function SheetPanel(props: SheetProps & { swipeToClose: boolean }): React
             aria-hidden
           />
         </View>
+        {footer ? (
+          <Column gap="sm" style={[styles.footer, centered, aboveHomeBar]}>
+            {footer}
+          </Column>
+        ) : null}
       </KeyboardInset>
     </GestureHandlerRootView>
   );
@@ -93,6 +106,13 @@ const styles = StyleSheet.create({
   handle: { alignItems: 'center', paddingTop: 10, paddingBottom: space.xs },
   grip: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.lineStrong },
   heading: { paddingTop: space.sm },
-  content: { paddingHorizontal: space.lg },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  footer: {
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+  },
   veil: { backgroundColor: colors.veil, alignItems: 'center', justifyContent: 'center' },
 });
