@@ -58,5 +58,21 @@ END $$;
 CREATE TRIGGER customers_refresh_loans AFTER UPDATE ON customers
 	FOR EACH ROW EXECUTE FUNCTION refresh_customer_loans();
 --> statement-breakpoint
+CREATE FUNCTION release_loans() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	-- Left with someone who no longer does recovery, an overdue loan would be on nobody's list.
+	WITH released AS (UPDATE loans SET assignee_id = NULL WHERE assignee_id = NEW.id RETURNING id)
+	INSERT INTO loan_events (loan_id, kind, at, from_id) SELECT id, 'handover', now(), NEW.id FROM released;
+	RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER users_release_loans AFTER UPDATE OF role, disabled ON users
+	FOR EACH ROW WHEN (NEW.role <> 'recovery' OR NEW.disabled) EXECUTE FUNCTION release_loans();
+--> statement-breakpoint
+-- A finer sample lets the planner tell a common name from a rare one.
+ALTER TABLE customers ALTER search_text SET STATISTICS 1000;
+--> statement-breakpoint
+ALTER TABLE loans ALTER search_text SET STATISTICS 1000;
+--> statement-breakpoint
 CREATE TRIGGER loan_events_append_only BEFORE UPDATE OR DELETE ON loan_events
 	FOR EACH ROW EXECUTE FUNCTION refuse_change();
