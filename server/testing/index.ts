@@ -20,6 +20,8 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export interface TestClock {
   now(): Date;
   today(): string;
+  /** How often it has been set back. */
+  rewinds: number;
   set(time: string | Date): void;
   /** Noon of that day in the institution's zone. */
   setDay(day: string): void;
@@ -42,7 +44,11 @@ function testClock({ now = '2027-03-17T10:00:00Z', ticking }: Options, contextOf
   const clock: TestClock = {
     now: () => new Date(offset + elapsed()),
     today: () => contextOf().calendar.dayOf(clock.now()),
-    set: (time) => void (offset = new Date(time).getTime() - elapsed()),
+    rewinds: 0,
+    set(time) {
+      if (new Date(time) < clock.now()) clock.rewinds++;
+      offset = new Date(time).getTime() - elapsed();
+    },
     setDay: (day) => clock.set(new Date(contextOf().calendar.startOf(day).getTime() + 12 * millisecondsInHour)),
     advance: ({ days = 0, hours = 0, ms = 0 }) =>
       void (offset += days * millisecondsInDay + hours * millisecondsInHour + ms),
@@ -76,10 +82,13 @@ export async function startTestServer(options: Options = {}) {
   /** The user's client signs in again by itself when the clock has passed the end of its session. */
   async function addUser(fields: NewUser): Promise<TestUser> {
     const user = await createUser(context.db, { branch: 'Central', ...fields }, TEST_PASSWORD);
-    let session = { token: '', expires_at: '' };
+    let session = { token: '', expires_at: '', rewinds: 0 };
     const token = async () => {
-      const now = clock.now().toISOString();
-      if (session.expires_at <= now) session = await startSession(context.db, user.id, now);
+      const [now, { rewinds }] = [clock.now().toISOString(), clock];
+      // Before the clock was set back, upkeep may have deleted the session as expired.
+      if (session.expires_at <= now || session.rewinds !== rewinds) {
+        session = { ...(await startSession(context.db, user.id, now)), rewinds };
+      }
       return session.token;
     };
     return { ...user, ...apiClient(server.url, token), password: TEST_PASSWORD, token };

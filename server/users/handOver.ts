@@ -1,8 +1,8 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { mayReceive } from '@/shared/applications/permissions';
 import { revised } from '@/shared/recovery/recoveryLoan';
 import type { Db } from '../db/database';
-import { applications, approvalSteps, loans, recoveryActions } from '../db/schema';
+import { applications, approvalSteps, loanEvents, loans, recoveryActions } from '../db/schema';
 import { lockLoan } from '../loans/storage';
 import { OperatorError } from '../operatorError';
 import { handOverLoan } from '../recovery/handover';
@@ -51,9 +51,20 @@ async function movePlannedActions(db: Db, loanId: string, from: Account, to: Acc
   await saveChanges(db, loan, { ...loan, recovery_actions });
 }
 
+/** The loans that became unassigned when the leaver was disabled or changed role, and that nobody has taken since. */
+function releasedLoans(db: Db, leaver: Account): Promise<{ id: string }[]> {
+  const lastHandedOverBy = sql`(select e.from_id from loan_events e where e.loan_id = ${loans.id} and e.kind = 'handover' order by e.entry desc limit 1)`;
+  return db
+    .selectDistinct({ id: loans.id })
+    .from(loanEvents)
+    .innerJoin(loans, eq(loans.id, loanEvents.loan_id))
+    .where(and(eq(loanEvents.from_id, leaver.id), isNull(loans.assignee_id), eq(lastHandedOverBy, leaver.id)));
+}
+
 async function handOverLoans(db: Db, from: Account, to: Account, now: Date, done: Handover): Promise<void> {
   // Closed loans too, since a reversal can reopen one.
-  const assigned = await db.select({ id: loans.id }).from(loans).where(eq(loans.assignee_id, from.id));
+  const held = await db.select({ id: loans.id }).from(loans).where(eq(loans.assignee_id, from.id));
+  const assigned = [...held, ...(await releasedLoans(db, from))];
   const withPlans = (): Promise<{ id: string }[]> =>
     db
       .selectDistinct({ id: recoveryActions.loan_id })
