@@ -326,7 +326,7 @@ CREATE INDEX "applications_by_customer" ON "applications" USING btree ("customer
 CREATE INDEX "applications_by_owner" ON "applications" USING btree ("owner_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "applications_open_by_owner" ON "applications" USING btree ("owner_id","status","updated_at","id") WHERE "applications"."status" in ('draft', 'returned', 'submitted', 'approved');--> statement-breakpoint
 CREATE INDEX "applications_queue" ON "applications" USING btree ("submitted_at","id","amount","owner_ids","round_approver_ids") WHERE "applications"."status" in ('submitted');--> statement-breakpoint
-CREATE INDEX "applications_by_decision" ON "applications" USING btree ("decided_at","submitted_at","product",greatest(0, round(date_part('epoch', decided_at - submitted_at) * 1000))) WHERE "applications"."decided_at" is not null;--> statement-breakpoint
+CREATE INDEX "applications_by_decision" ON "applications" USING btree ("decided_at","submitted_at","product",greatest(0, date_part('epoch', decided_at - submitted_at))) WHERE "applications"."decided_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "customers_number" ON "customers" USING btree ("number");--> statement-breakpoint
 CREATE UNIQUE INDEX "customers_national_id" ON "customers" USING btree ("national_id_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "customers_by_entry" ON "customers" USING btree ("entry");--> statement-breakpoint
