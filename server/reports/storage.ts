@@ -7,7 +7,7 @@ import { divideHalfUp } from '@/shared/money';
 import { invalid } from '@/shared/problem';
 import { rangeErrors, SPREAD_LIMITS_DAYS, TARGET_DAYS } from '@/shared/reports/tat';
 import { rowsOf } from '../db/database';
-import { applications } from '../db/schema';
+import { applications, turnaroundSeconds } from '../db/schema';
 import type { Scope } from '../http/route';
 
 /**
@@ -29,7 +29,7 @@ export function checkRange(scope: TatQuery): void {
 }
 
 function readSlices({ db, calendar }: Scope, scope: TatQuery): Promise<Slice[]> {
-  const { decided_at, submitted_at, product } = applications;
+  const { decided_at, product } = applications;
   const isCovered = and(
     gte(decided_at, calendar.startOf(scope.from).toISOString()),
     lt(decided_at, calendar.startOf(addDays(scope.to, 1)).toISOString()),
@@ -39,7 +39,7 @@ function readSlices({ db, calendar }: Scope, scope: TatQuery): Promise<Slice[]> 
   return rowsOf<Slice>(
     db,
     sql`select count(*)::int as count, sum(seconds) as total, min(seconds) as shortest, max(seconds) as longest
-        from (select greatest(0, date_part('epoch', ${decided_at} - ${submitted_at})) as seconds
+        from (select ${turnaroundSeconds} as seconds
               from ${applications} where ${isCovered} offset 0) as turnarounds
         group by floor(seconds / ${SLICE_SECONDS}) + ceil(seconds / ${SLICE_SECONDS})
         order by shortest`,

@@ -24,8 +24,8 @@ import { customers } from './customers';
 
 export const applicationNumbers = pgSequence('application_numbers');
 
-/** Of a decided application. A float sorts several times faster than a numeric, and an index holds it ready. */
-export const turnaroundMs = sql`greatest(0, round(date_part('epoch', decided_at - submitted_at) * 1000))`;
+/** Of a decided application. An index holds it ready for the TAT report. */
+export const turnaroundSeconds = sql`greatest(0, date_part('epoch', decided_at - submitted_at))`;
 
 export const applications = pgTable(
   'applications',
@@ -67,7 +67,7 @@ export const applications = pgTable(
       .on(table.submitted_at, table.id, table.amount, table.owner_ids, table.round_approver_ids)
       .where(isOneOf(table.status, ['submitted'])),
     index('applications_by_decision')
-      .on(table.decided_at, table.submitted_at, table.product, turnaroundMs)
+      .on(table.decided_at, table.submitted_at, table.product, turnaroundSeconds)
       .where(sql`${table.decided_at} is not null`),
     check('applications_status', isOneOf(table.status, APPLICATION_STATUSES)),
     check('applications_product', isOneOf(table.product, PRODUCTS)),
