@@ -6,6 +6,7 @@ import { buildServer } from './buildServer';
 
 const WEB_FOLDERS = ['app', 'assets', 'components', 'constants', 'hooks', 'lib', 'public', 'scripts', 'shared'];
 const WEB_FILES = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'package.json', 'package-lock.json'];
+const BUILD_OUTPUT = path.join('assets', 'generated');
 
 const stampFile = path.join(packageRoot, 'dist', '.web-sources');
 
@@ -16,7 +17,7 @@ function hashOfWebSources(): string {
       .map((file) => path.join(folder, file)),
   );
   const hash = createHash('sha256');
-  for (const file of [...WEB_FILES, ...inFolders].sort()) {
+  for (const file of [...WEB_FILES, ...inFolders].filter((file) => !file.startsWith(BUILD_OUTPUT)).sort()) {
     const fullPath = path.join(packageRoot, file);
     if (fs.statSync(fullPath, { throwIfNoEntry: false })?.isFile()) hash.update(file).update(fs.readFileSync(fullPath));
   }

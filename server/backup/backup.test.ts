@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { openDatabase } from '../db/database';
 import { importPaths, SAMPLES, scratchFolder, writeFiles } from '../import/testing/files';
@@ -36,10 +36,20 @@ async function backUp(server: TestServer) {
   return file;
 }
 
-async function expectFaithfulCopy(source: Awaited<ReturnType<typeof startBusyServer>>, database) {
+/** As a release without the last migration would have made it. */
+async function backUpAsOlder(server: TestServer) {
+  const [first, ...rows] = gunzipSync(fs.readFileSync(await backUp(server)))
+    .toString()
+    .split('\n');
+  const manifest = JSON.parse(first);
+  manifest.migrations.pop();
+  return writeFiles({ older: gzipSync([JSON.stringify(manifest), ...rows].join('\n')) })[0];
+}
+
+async function expectFaithfulCopy(source: Awaited<ReturnType<typeof startBusyServer>>, database, backup = backUp) {
   const copy = await startTestServer({ database });
   onTestFinished(copy.close);
-  await restoreBackup(copy.context.db, await backUp(source), { replace: true });
+  await restoreBackup(copy.context.db, await backup(source), { replace: true });
   expect(await everyRow(copy.context.db)).toEqual(await everyRow(source.context.db));
 
   const officer = apiClient(copy.url, source.officer.token);
@@ -62,6 +72,8 @@ describe('an embedded book', () => {
   afterAll(() => source.close());
 
   it('comes back with the same rows, PDFs, numbering and safeguards', () => expectFaithfulCopy(source, 'embedded'));
+
+  it('is migrated when the backup is older', () => expectFaithfulCopy(source, undefined, backUpAsOlder));
 
   it.runIf(postgresUrl)('moves to PostgreSQL', () => expectFaithfulCopy(source, 'postgres'));
 
@@ -87,10 +99,10 @@ describe('an embedded book', () => {
     });
     for (const name of broken) await expect(restoreBackup(db, name, { replace: true })).rejects.toThrow('is damaged');
 
-    const [older] = writeFiles({
-      older: gzipSync('{"format":"credit-risk-backup-1","version":"0.9.0","migrations":[]}'),
+    const [newer] = writeFiles({
+      newer: gzipSync('{"format":"credit-risk-backup-1","version":"99.0.0","migrations":["unknown"]}'),
     });
-    await expect(restoreBackup(db, older, { replace: true })).rejects.toThrow('version 0.9.0');
+    await expect(restoreBackup(db, newer, { replace: true })).rejects.toThrow('version 99.0.0');
     expect(await everyRow(db)).toEqual(before);
   });
 });

@@ -3,8 +3,10 @@ import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
+import { readMigrationFiles, type MigrationMeta } from 'drizzle-orm/migrator';
 import type { Db } from '../db/database';
 import { OperatorError } from '../operatorError';
+import { migrationsDir } from '../paths';
 import {
   appliedMigrations,
   BACKUP_FORMAT,
@@ -39,9 +41,10 @@ async function readManifest(file: string, lines: Lines): Promise<Manifest> {
 }
 
 async function checkTarget(db: Db, manifest: Manifest, replace: boolean): Promise<void> {
-  if ((await appliedMigrations(db)).join() !== manifest.migrations.join()) {
+  const ours = await appliedMigrations(db);
+  if (manifest.migrations.some((hash, index) => hash !== ours[index])) {
     throw new OperatorError(
-      `The backup has the tables of version ${manifest.version}. Restore it into an empty database with that version, then upgrade.`,
+      `The backup was made by version ${manifest.version}. Upgrade to that version or a later one first.`,
     );
   }
   const [accounts, customers] = [await countRows(db, 'users'), await countRows(db, 'customers')];
@@ -98,6 +101,23 @@ async function replaceRows(db: Db, manifest: Manifest, lines: Lines, file: strin
   await db.execute(sql`analyze ${sql.join(tables, sql`, `)}`);
 }
 
+async function runMigrations(db: Db, migrations: MigrationMeta[]): Promise<void> {
+  for (const statement of migrations.flatMap((migration) => migration.sql)) await db.execute(sql.raw(statement));
+}
+
+/** An older backup goes into the tables of its own time, and then through the migrations since. */
+async function loadBackup(db: Db, manifest: Manifest, lines: Lines, file: string): Promise<void> {
+  const migrations = readMigrationFiles({ migrationsFolder: migrationsDir });
+  const later = migrations.splice(manifest.migrations.length);
+  if (later.length > 0) {
+    await db.execute(sql`drop schema public cascade`);
+    await db.execute(sql`create schema public`);
+    await runMigrations(db, migrations);
+  }
+  await replaceRows(db, manifest, lines, file);
+  await runMigrations(db, later);
+}
+
 /** All or nothing, into either kind of database. */
 export async function restoreBackup(db: Db, file: string, { replace = false } = {}): Promise<Manifest> {
   if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
@@ -106,7 +126,7 @@ export async function restoreBackup(db: Db, file: string, { replace = false } = 
     const manifest = await readManifest(file, lines);
     await db.transaction(async (transaction) => {
       await checkTarget(transaction, manifest, replace);
-      await replaceRows(transaction, manifest, lines, file);
+      await loadBackup(transaction, manifest, lines, file);
     });
     return manifest;
   } finally {
