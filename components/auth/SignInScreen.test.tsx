@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 import { killApp } from '@/lib/offline/testing/resetDataLayer';
 import { launchApp, openAppAs, press, signInAs, startFakeApi, users } from '@/lib/testing';
 import { Problem } from '@/shared/problem';
@@ -24,8 +24,9 @@ test('asks for both fields before calling the server', async () => {
 
 test('keeps the session between launches', async () => {
   startFakeApi();
-  const app = await openAppAs(users.officer);
-  app.unmount();
+  await openAppAs(users.officer);
+  await screen.findByText('My drafts');
+  await cleanupAsync();
   killApp();
 
   launchApp();

@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setLanguage } from '@/lib/i18n';
 import { resetDataLayer } from '@/lib/offline/testing/resetDataLayer';
 
@@ -6,7 +6,7 @@ import { resetDataLayer } from '@/lib/offline/testing/resetDataLayer';
 configure({ asyncUtilTimeout: 10_000 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await setLanguage('en');
   await resetDataLayer();
   jest.useRealTimers();
