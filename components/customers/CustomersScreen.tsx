@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useList } from '@/hooks/data';
 import { useMayCall } from '@/hooks/useMayCall';
+import type { Customer } from '@/shared/contract/customerRecord';
 import { CustomerScreen } from './CustomerScreen';
 import { GradeBadge } from './GradeBadge';
 import { NewCustomerButton } from './NewCustomerButton';
@@ -30,7 +31,7 @@ function CustomerList(): ReactElement {
   const list = useList('listCustomers', { query: { q: query || undefined } });
   return (
     <Screen title={t('common:tabs.customers')} read={list} scroll={false} footer={mayCreate && <NewCustomerButton />}>
-      <DataList
+      <DataList<Customer>
         list={list}
         header={<SearchBox label={t('search')} onSearch={setQuery} />}
         keyOf={(customer) => customer.id}
