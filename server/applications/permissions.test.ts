@@ -99,7 +99,7 @@ test('nobody who has ever owned an application can decide it', async () => {
 test('the queue, the Home counter and the buttons agree for every approver', async () => {
   const halfDone = await server.make.application({ status: 'submitted', amount: '200000' });
   await server.approver.call('approveApplication', { id: halfDone.id });
-  const everything = await server.sql(`select id from applications where status <> 'draft'`);
+  const everything = await server.sql(`select id from applications where submitted_at is not null`);
   for (const approver of [...server.approvers.slice(0, 2), people.junior]) {
     const decidable = [];
     for (const { id } of everything) {
