@@ -6,8 +6,14 @@ import { colors } from '@/constants/theme';
 import { useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
 import { dayOfLocalDate, localDateOf } from '@/lib/i18n/localDate';
+import type { Day } from '@/shared/days';
 import type { DateControlProps } from './controlProps';
 import { PickerButton } from './PickerButton';
+
+function nearestAllowed(day: Day, min?: Day, max?: Day): Day {
+  if (min && day < min) return min;
+  return max && day > max ? max : day;
+}
 
 /** Opens a dialog on Android, and unfolds a calendar under the field on iOS. */
 export function DateControl({ label, value, min, max, invalid, onChange }: DateControlProps): ReactElement {
@@ -15,23 +21,22 @@ export function DateControl({ label, value, min, max, invalid, onChange }: DateC
   const format = useFormat();
   const today = useToday();
   const [open, setOpen] = useState(false);
-  const shown = value ?? today;
+  const shown = nearestAllowed(value ?? today, min, max);
 
   const picker = {
     mode: 'date',
     value: localDateOf(shown),
     minimumDate: min ? localDateOf(min) : undefined,
-    maximumDate: max ? localDateOf(max) : undefined,
-    onValueChange: (_event: unknown, date: Date) => {
-      setOpen(false);
-      onChange(dayOfLocalDate(date));
-    },
+    // The picker throws when its limits cross. The form says why no day will do.
+    maximumDate: max ? localDateOf(nearestAllowed(max, min)) : undefined,
+    // The iOS calendar stays open, since its month and year wheels also report a date.
+    onValueChange: (_event: unknown, date: Date) => onChange(dayOfLocalDate(date)),
   } as const;
 
   function toggle(): void {
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // The iOS calendar reports no tap on the day that it already highlights.
-    if (!value) onChange(shown);
+    if (!open && value !== shown) onChange(shown);
     setOpen(!open);
   }
 
