@@ -25,6 +25,7 @@ const config: ExpoConfig = {
     infoPlist: {
       // Plain HTTP is left for a development server on the local network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'To reach your institution’s server when it is on this network.',
       RCTAsyncStorageExcludeFromBackup: true,
     },
   },
