@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -34,10 +34,10 @@ export function SessionWarning(): ReactElement | null {
   if (warning === null || putOff === identity) return null;
   const title = t('session.ending', { time: format.time(expiresAt) });
   return (
-    <View style={{ paddingBottom: bottom, backgroundColor: tones.warning.tint }}>
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
       <Strip icon="time-outline" tone="warning" title={title} note={!isOnline && t('session.endingOffline')}>
         {isOnline && (
-          <Touchable onPress={() => setRenewing(true)} style={{ minHeight: layout.touch, justifyContent: 'center' }}>
+          <Touchable onPress={() => setRenewing(true)} style={styles.link}>
             <Text variant="strong">{t('session.renew')}</Text>
           </Touchable>
         )}
@@ -76,3 +76,8 @@ function RenewSheet({ onClose }: { onClose: () => void }): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: tones.warning.tint },
+  link: { minHeight: layout.touch, maxWidth: '35%', justifyContent: 'center' },
+});

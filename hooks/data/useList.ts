@@ -8,8 +8,8 @@ import { useOnline, useOpenAccount } from './useSession';
 
 export type ListName = { [Name in EndpointName]: Reply<Name> extends Page<unknown> ? Name : never }[EndpointName];
 
-export type List<Data extends Page<unknown>> = Read<Data> & {
-  items: Data['items'];
+export type List<Data> = Read<Data> & {
+  items: Data extends Page<infer Item> ? Item[] : never;
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore(): void;
@@ -18,10 +18,7 @@ export type List<Data extends Page<unknown>> = Read<Data> & {
 const NO_ITEMS: never[] = [];
 
 /** A read whose pages add up. While a new search loads, the rows of the last one stay. */
-export function useList<Name extends ListName>(
-  name: Name,
-  ...parameters: ReadArguments<Name>
-): List<Reply<Name> & Page<unknown>> {
+export function useList<Name extends ListName>(name: Name, ...parameters: ReadArguments<Name>): List<Reply<Name>> {
   const { workspace, queries } = useOpenAccount();
   const isOnline = useOnline();
   const request = useRequest(name, parameters[0]);
@@ -39,5 +36,6 @@ export function useList<Name extends ListName>(
   const loadMore = (): void => {
     if (hasMore && !more.isPending) more.mutate();
   };
-  return { ...read, items: read.data?.items ?? NO_ITEMS, hasMore, isLoadingMore: more.isPending, loadMore };
+  const items = (read.data?.items ?? NO_ITEMS) as List<Reply<Name>>['items'];
+  return { ...read, items, hasMore, isLoadingMore: more.isPending, loadMore };
 }

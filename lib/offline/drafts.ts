@@ -16,6 +16,7 @@ export function blankDraft(
   const standing = {
     status: 'draft' as const,
     amount: null,
+    submitted_at: null,
     owner_id: user.id,
     owner_ids: [user.id],
     round_approver_ids: [],
@@ -43,7 +44,6 @@ export function blankDraft(
     collateral: [],
     required_levels: requiredLevels(null),
     levels_done: 0,
-    submitted_at: null,
     decided_at: null,
     tat_days: null,
     steps: [],

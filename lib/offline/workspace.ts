@@ -7,7 +7,7 @@ import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
 import type { SyncKind } from '@/shared/contract/sync';
 import type { RecoveryWriteName } from '@/shared/recovery/overlay';
 import { withAction } from '@/shared/recovery/recoveryLoan';
-import { detailKey } from './cacheKeys';
+import { detailKey, keyPrefixOf } from './cacheKeys';
 import { blankDraft, changesOf, withChanges } from './drafts';
 import { Outbox } from './outbox/outbox';
 import { replay } from './outbox/replay';
@@ -19,6 +19,9 @@ import { Replies } from './replies';
 import { Cache } from './store/cache';
 import type { Viewer } from './viewer';
 import { MANIFEST_KEY, WorkingSet, type Manifest } from './workingSet';
+
+/** Home and the work lists cannot be rebuilt from the working set alone. */
+const PINNED_READS = ['getHome', 'getWorklist'] as const;
 
 /** All that one account keeps on this device, and the writes that work offline. It knows nothing of React. */
 export class Workspace {
@@ -148,7 +151,7 @@ export class Workspace {
 
   private isPinned(key: string): boolean {
     return (
-      key === 'getHome/' ||
+      PINNED_READS.some((name) => key.startsWith(keyPrefixOf(name))) ||
       this.workingSet.includes(key) ||
       this.outbox.writes.some((write) => write.kind === 'recovery' && key === detailKey('loan', write.loan.id))
     );

@@ -83,10 +83,9 @@ export function signIn(email: string, password: string): Promise<void> {
 export function signOut(): Promise<void> {
   return inTurn(async () => {
     const { account } = sessionStore.getState();
+    await fromStorage(forgetSavedSession);
     // Offline the token cannot be revoked. It is forgotten, and ends by itself.
     void api.call('signOut', {}).catch(() => undefined);
-    credentials.setState({ token: null });
-    await forgetSavedSession();
     tabs.announce({ topic: 'session' });
     leave(null);
     await Promise.all([account?.workspace.cache.wipe(), wipeDownloads()]);

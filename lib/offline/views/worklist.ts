@@ -42,7 +42,7 @@ export function worklistView(
   const served = answer ? { data: answer.data, asOf: answer.asOf, partial: false } : null;
   const hasOwnChanges =
     loanIdsChangedSince(held, answer?.asOf ?? 0, (entry) => entry.changedAt > entry.asOf).length > 0;
-  if (!manifest || !(isOffline || hasOwnChanges)) return served;
+  if (!manifest || (answer && !isOffline && !hasOwnChanges)) return served;
   const latest = held.replies('getWorklist').sort((a, b) => b.asOf - a.asOf)[0];
   const isWhole = held.hasWholeWorkingSet('loan');
   if (!latest || !(isWhole || isOffline)) return served;
@@ -54,6 +54,8 @@ export function worklistView(
     { userId: circumstances.user.id, today, calendar: circumstances.calendar },
   );
   if (list !== 'unassigned') {
+    // The server's first answer is on its way, and an empty list would be a poor guess at it.
+    if (!answer && !isOffline && own.items.length === 0) return null;
     const counts = { ...own.counts, unassigned: latest.data.counts.unassigned };
     return { data: { ...own, counts }, asOf: manifest.asOf, partial: !isWhole };
   }

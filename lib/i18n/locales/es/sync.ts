@@ -93,7 +93,7 @@ export const sync: typeof english = {
   session: {
     ending: 'Su sesión termina a las {{time}}',
     endingOffline: 'Conéctese antes para iniciar sesión de nuevo. El trabajo sin enviar se conserva.',
-    renew: 'Iniciar sesión de nuevo',
+    renew: 'Renovar',
     later: 'Más tarde',
     ended: 'Su sesión ha terminado',
     endedText: 'Inicie sesión de nuevo para continuar. El trabajo sin enviar se conserva en este dispositivo.',
