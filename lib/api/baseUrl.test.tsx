@@ -1,4 +1,4 @@
-const { EXPO_PUBLIC_API_URL } = process.env;
+const usualAddress = process.env.EXPO_PUBLIC_API_URL;
 
 function launch(address, { isRelease }) {
   process.env.EXPO_PUBLIC_API_URL = address;
@@ -9,7 +9,7 @@ function launch(address, { isRelease }) {
 }
 
 afterEach(() => {
-  process.env.EXPO_PUBLIC_API_URL = EXPO_PUBLIC_API_URL;
+  process.env.EXPO_PUBLIC_API_URL = usualAddress;
   Object.assign(globalThis, { __DEV__: true });
 });
 
