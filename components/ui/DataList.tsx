@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
@@ -16,14 +17,22 @@ interface Props<Item> {
   header?: ReactNode;
 }
 
+/** Opening a record takes the focus from its list, and drawing every row again would hold the record up. */
+const Pausable = memo(
+  ({ children }: { paused: boolean; children: ReactNode }) => children,
+  (_, next) => next.paused,
+);
+Pausable.displayName = 'Pausable';
+
 /** A paged list with its loading, empty, error and offline states. Put it in a `<Screen scroll={false}>`. */
 export function DataList<Item>({ list, keyOf, renderItem, empty, header }: Props<Item>): ReactElement {
   const { t } = useTranslation('sync');
   // What the device holds may not be all, so finding nothing there proves nothing.
   const whenEmpty: EmptyStateProps = list.partial ? { icon: 'cloud-offline-outline', title: t('noMatchHeld') } : empty;
   const refreshControl = usePullToRefresh(list.refetch);
+  const isFocused = useIsFocused();
   return (
-    <>
+    <Pausable paused={!isFocused}>
       {header ? <View style={[pageStyles.content, styles.header]}>{header}</View> : null}
       <FlatList
         data={list.items}
@@ -39,7 +48,7 @@ export function DataList<Item>({ list, keyOf, renderItem, empty, header }: Props
         keyboardDismissMode="on-drag"
         contentContainerStyle={[pageStyles.content, styles.rows, Boolean(header) && styles.belowHeader]}
       />
-    </>
+    </Pausable>
   );
 }
 

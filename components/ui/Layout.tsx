@@ -15,10 +15,8 @@ interface RowProps extends ColumnProps {
   top?: boolean;
 }
 
-const gapOf = (gap: ColumnProps['gap']): number => (gap && gap !== 'none' ? space[gap] : 0);
-
 export function Column({ gap = 'md', grow, style, ...rest }: ColumnProps): ReactElement {
-  return <View style={[{ gap: gapOf(gap) }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 export function Row({ gap = 'sm', wrap, spread, top, style, ...rest }: RowProps): ReactElement {
@@ -34,6 +32,11 @@ export function Row({ gap = 'sm', wrap, spread, top, style, ...rest }: RowProps)
 export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
+
+// Registered once: the browser build converts an inline style anew on each render.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...space, none: 0 }).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
