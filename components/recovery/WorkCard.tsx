@@ -9,6 +9,7 @@ import { Figure, Figures } from '@/components/ui/Figures';
 import { Column, Row } from '@/components/ui/Layout';
 import { useListDetail } from '@/components/ui/ListDetail';
 import { Text } from '@/components/ui/Text';
+import { scaledWithText } from '@/components/ui/textScale';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCalendar, useToday } from '@/hooks/data';
 import type { Assignment } from '@/hooks/useAssignLoan';
@@ -115,5 +116,5 @@ function LastWord({ item: { reason, promise, last_action: last } }: { item: Work
 const styles = StyleSheet.create({
   body: { gap: 10 },
   // Wraps the badge under the text once the text would be narrower than this.
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: scaledWithText(120) },
 });

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
+import { scaledWithText } from '@/components/ui/textScale';
 import { useMessage } from '@/hooks/useErrorText';
 import { PRODUCTS } from '@/shared/contract/applications';
 import type { TatQuery } from '@/shared/contract/reports';
@@ -44,4 +45,4 @@ export function TatFilters({ scope, errors, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexShrink: 1, flexBasis: scaledWithText(150) } });

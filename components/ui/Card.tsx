@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { cardShadow, colors, radius, space, tones, type Tone } from '@/constants/theme';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { hasLargeText } from './textScale';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -32,7 +33,7 @@ export function Card(props: CardProps): ReactElement {
   const content = (
     <>
       {title ? (
-        <Row spread>
+        <Row spread wrap={hasLargeText()}>
           <Text variant="strong" role="heading">
             {title}
           </Text>

@@ -18,11 +18,13 @@ export function Figures({ children }: { children: ReactNode }): ReactElement {
 /** With `half`, tiles line up two to a row. */
 export function Figure({ label, value, tone, half, testID }: FigureProps & { half?: boolean }): ReactElement {
   return (
-    <View style={[styles.figure, half && styles.half]} accessible testID={testID}>
-      <Text variant="caption">{label}</Text>
-      <Text variant="value" tone={tone}>
-        {value}
-      </Text>
+    <View style={[styles.cell, half && styles.half]}>
+      <View style={styles.figure} accessible testID={testID}>
+        <Text variant="caption">{label}</Text>
+        <Text variant="value" tone={tone}>
+          {value}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -40,17 +42,17 @@ export function Fact({ label, value, tone, testID }: FigureProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  // The cells hold the gaps, so that two halves fill a row exactly and line up with the next.
+  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', padding: space.xs },
   figure: {
     flexGrow: 1,
-    minWidth: '28%',
-    maxWidth: '100%',
     backgroundColor: colors.inset,
     borderRadius: radius.tile,
     paddingHorizontal: 10,
     paddingVertical: space.sm,
   },
-  half: { minWidth: '48%' },
+  half: { minWidth: '49.9%' },
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',

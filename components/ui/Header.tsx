@@ -10,6 +10,7 @@ import { goBack } from './goBack';
 import { Row } from './Layout';
 import { PaneContext } from './pane';
 import { Text } from './Text';
+import { HEADLINE_MAX_SCALE } from './textScale';
 
 export interface HeaderProps {
   title: string;
@@ -34,7 +35,7 @@ export function Header({ title, back, actions }: HeaderProps): ReactElement {
       )}
       <Row grow style={styles.title}>
         {title !== '' && (
-          <Text variant="title" role="heading" numberOfLines={2}>
+          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={HEADLINE_MAX_SCALE}>
             {title}
           </Text>
         )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout, space } from '@/constants/theme';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { hasLargeText } from './textScale';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 
 /** One record inside a card. */
 export function ListRow({ title, subtitle, leading, trailing, children, onPress, testID }: Props): ReactElement {
+  const isStacked = hasLargeText();
   const content = (
     <>
       {leading}
@@ -25,8 +27,9 @@ export function ListRow({ title, subtitle, leading, trailing, children, onPress,
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {children}
+        {trailing && isStacked ? <View style={styles.below}>{trailing}</View> : null}
       </Column>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isStacked ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
   );
   return onPress ? (
@@ -43,4 +46,5 @@ export function ListRow({ title, subtitle, leading, trailing, children, onPress,
 const styles = StyleSheet.create({
   row: { minHeight: layout.touch, flexDirection: 'row', alignItems: 'center', gap: 10 },
   trailing: { maxWidth: '50%', alignItems: 'flex-end', gap: space.xs },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, paddingTop: space.xs },
 });
