@@ -17,6 +17,6 @@ export const SECTORS = [
 ] as const;
 
 export function sectorLabel(sector: string, t: TFunction<'customers'>): string {
-  const known = SECTORS.find((name) => name === sector);
+  const known = SECTORS.find((name) => name.toLowerCase() === sector.toLowerCase());
   return known ? t(`sectors.${known}`) : sector;
 }

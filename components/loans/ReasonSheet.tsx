@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useSubmit } from '@/hooks/useSubmit';
-import { SubmitError } from './SubmitError';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -31,10 +32,10 @@ export function ReasonSheet({ title, subtitle, note, disabledReason, onConfirm, 
 
   return (
     <Sheet title={title} subtitle={subtitle} dirty={reason !== ''} busy={submission.isBusy} onClose={onClose}>
+      <Text>{note}</Text>
       <TextField
         multiline
         label={t('reversal.reason')}
-        hint={note}
         maxLength={MAX_REASON_LENGTH}
         value={reason}
         error={submission.errorOf('reason')}
@@ -43,7 +44,7 @@ export function ReasonSheet({ title, subtitle, note, disabledReason, onConfirm, 
           submission.reset();
         }}
       />
-      <SubmitError submission={submission} />
+      {!submission.isShownInFields && <ErrorNotice error={submission.error} />}
       <Button variant="danger" label={title} disabledReason={disabledReason} onPress={() => void save()} />
     </Sheet>
   );

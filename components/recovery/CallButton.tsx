@@ -28,7 +28,7 @@ export function CallButton({ target, phone, standing, variant, onCall }: Props):
   async function mayGoAhead(): Promise<boolean> {
     const warnings = warningsFor('call', standing);
     if (warnings.length === 0) return true;
-    const message = `${warnings.map(words.warning).join('\n')}\n\n${t('willBeNoted')}`;
+    const message = [...warnings.map((warning) => `${words.warning(warning)}.`), t('willBeNoted')].join('\n');
     return confirm({ title: t('call.question', { name }), message, confirmLabel: t('call.anyway') });
   }
 

@@ -3,8 +3,8 @@ import { useCallback, useContext, useMemo, useState, type ReactElement, type Rea
 import { BackHandler, Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors, layout } from '@/constants/theme';
 import { EmptyState } from './EmptyState';
+import { Header } from './Header';
 import { PaneContext, type Pane } from './pane';
-import { Screen } from './Screen';
 
 interface Props {
   /** The list's `Screen`. Its rows call `useListDetail().open`. */
@@ -52,9 +52,10 @@ export function ListDetail({ children, renderDetail, path, placeholder }: Props)
             {selectedId ? (
               renderDetail(selectedId)
             ) : (
-              <Screen title="">
+              <View style={styles.placeholder}>
+                <Header title="" />
                 <EmptyState icon="reader-outline" title={placeholder} />
-              </Screen>
+              </View>
             )}
           </PaneContext>
         </View>
@@ -73,5 +74,6 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   list: { width: layout.listPane, borderRightWidth: 1, borderRightColor: colors.line },
+  placeholder: { flex: 1, backgroundColor: colors.page },
   hidden: { display: 'none' },
 });

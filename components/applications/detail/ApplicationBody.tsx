@@ -54,7 +54,8 @@ function DecisionNotes({ application }: Props): ReactElement {
       {toCents(application.customer_arrears) > 0 && (
         <Notice tone="danger" title={t('inArrears', { amount: format.money(application.customer_arrears) })} />
       )}
-      {lastResubmission && (
+      {lastResubmission?.fields.length === 0 && <Notice tone="info" icon="repeat" title={t('sameAgain')} />}
+      {lastResubmission && lastResubmission.fields.length > 0 && (
         <Card title={t('changed')} accent="info" testID="last-changes">
           <Changes resubmission={lastResubmission} />
         </Card>

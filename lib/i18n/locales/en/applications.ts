@@ -57,6 +57,7 @@ export const applications = {
   request: 'Request',
   returnedBy: 'Returned by {{name}}',
   changed: 'Changed since the last submission',
+  sameAgain: 'Submitted again with the same terms',
   unchanged: 'Nothing was changed.',
   itemsChanged: 'Collateral items changed, with the same total',
   shortfall: {

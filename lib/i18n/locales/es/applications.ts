@@ -59,6 +59,7 @@ export const applications: typeof english = {
   request: 'Petición',
   returnedBy: 'Devuelta por {{name}}',
   changed: 'Cambios desde el envío anterior',
+  sameAgain: 'Enviada de nuevo con las mismas condiciones',
   unchanged: 'No se cambió nada.',
   itemsChanged: 'Cambiaron las garantías, con el mismo total',
   shortfall: {

@@ -31,7 +31,7 @@ export const recovery: typeof english = {
     forCustomer: '{{action}}: {{name}}',
   },
   call: { button: 'Llamar', anyway: 'Llamar igualmente', question: '¿Llamar a {{name}}?', noPhone: 'Sin teléfono' },
-  recordOutcome: 'Anotar resultado',
+  recordOutcome: 'Resultado',
   addAction: 'Añadir gestión',
   promise: {
     statuses: {
