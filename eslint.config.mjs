@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { parser } from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -26,7 +26,7 @@ export default defineConfig(
   { ignores: ['dist', 'data', 'data-demo', '.expo', '.cache', 'android', 'ios', 'test-results'] },
   expo,
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
@@ -41,7 +41,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,
-    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    languageOptions: { parser, parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
