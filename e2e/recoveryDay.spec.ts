@@ -195,7 +195,7 @@ test.describe('in the evening', () => {
     const question = page.getByTestId('confirm');
 
     await button(page, 'Call: Tomas Novak').click();
-    await expect(question).toContainText(/Outside contact hours \(08:00–19:00\)\s+The customer disputes the debt/);
+    await expect(question).toContainText(/Outside contact hours \(08:00–19:00\)\.\s+The customer disputes the debt/);
     await button(question, 'Cancel').click();
     expect(await dialled()).toEqual([]);
 
