@@ -9,6 +9,11 @@ test('under seeded faults every saved write is applied once and in order, or is 
   expect(tally['saves applied']).toBeGreaterThan(100);
 });
 
+test('an outcome that is kept beside a colleague’s does not repeat the action’s notes', async () => {
+  const { failures } = await simulate({ firstSeed: 4152, schedules: 1 });
+  expect(failures).toEqual([]);
+});
+
 test('the simulation fails when the idempotency key is removed', async () => {
   const { failures } = await simulate({ firstSeed: 1, schedules: 15, dropsIdempotencyKeys: true });
   expect(failures.flatMap(({ faults }) => faults).join()).toMatch(/false conflict|doubled/);

@@ -98,9 +98,10 @@ export function keepingWhole(write: RecoveryWrite, theirs: RecoveryAction, newId
   const stillApplies = theirs.status === 'planned' && (isCancellation || theirs.type === write.record.type);
   if (stillApplies) return { change: write, version: theirs.version };
   if (isCancellation) return null;
-  const record = { ...write.record, id: newId() };
+  // The notes stay on the action that they were written on.
+  const record = { ...write.record, id: newId(), notes: '' };
   const { version, ...execution } = write.body;
-  const body = { ...pick(record, ['id', 'planned_on', 'notes', 'details']), type: record.type, execution };
+  const body = { ...pick(record, ['id', 'planned_on', 'details']), type: record.type, execution };
   return { change: { kind: 'recovery', name: 'addRecoveryAction', loan: write.loan, body, record }, version: 1 };
 }
 
