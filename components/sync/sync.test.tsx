@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { killApp } from '@/lib/offline/testing/resetDataLayer';
@@ -48,7 +48,7 @@ async function reconnect(api) {
 
 test('an edit made offline survives a kill, and is sent by itself on reconnection', async () => {
   const { api, application } = await editOffline();
-  cleanup();
+  await cleanupAsync();
   killApp();
   launchApp();
   expect(await screen.findByText(/^Offline — as of \d\d:\d\d$/)).toBeOnTheScreen();
@@ -131,7 +131,7 @@ test('what was never fetched says so offline', async () => {
 test('a storage that never answers does not hang the launch', async () => {
   startFakeApi();
   await openAppAs(users.officer);
-  cleanup();
+  await cleanupAsync();
   killApp();
   AsyncStorage.getAllKeys.mockImplementationOnce(() => new Promise(() => undefined));
   launchApp();

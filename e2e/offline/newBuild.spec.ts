@@ -4,11 +4,11 @@ import { writeServiceWorker } from '@/scripts/serviceWorker';
 import { test as base, button, expect } from '../support';
 
 const test = base.extend({
-  serverOptions: async ({}, provide, testInfo) => {
+  serverOptions: async ({ serverOptions }, provide, testInfo) => {
     const webDir = testInfo.outputPath('web');
     const filter = (file) => !/\.(br|gz)$/.test(file);
     await cp(process.env.WEB_DIR ?? 'dist/web', webDir, { recursive: true, filter });
-    await provide({ webDir });
+    await provide({ ...serverOptions, webDir });
     await rm(webDir, { recursive: true });
   },
 });
