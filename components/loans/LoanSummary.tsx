@@ -51,7 +51,7 @@ export function LoanSummary({ loan }: { loan: LoanDetail }): ReactElement {
         <Fact label={t('disbursedOn')} value={format.day(loan.disbursed_on)} />
       </Column>
       <Divider />
-      <Row gap="lg" style={styles.links}>
+      <Row wrap gap="lg" style={styles.links}>
         {loan.application_id && (
           <TextLink label={t('openApplication')} onPress={() => router.push(`/applications/${loan.application_id}`)} />
         )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { Row } from '@/components/ui/Layout';
@@ -45,4 +45,7 @@ export function TatFilters({ scope, errors, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexShrink: 1, flexBasis: scaledWithText(150) } });
+/** On iOS the calendar opens inside the field's column, and needs all of a phone's width. */
+const DATE_WIDTH = Platform.OS === 'ios' ? 320 : scaledWithText(150);
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexShrink: 1, flexBasis: DATE_WIDTH } });
