@@ -6,7 +6,7 @@ import type { ApplicationDetail } from '@/shared/contract/applications';
 import { exposureOf } from '@/shared/loans/delinquency';
 import type { Money } from '@/shared/money';
 import { withoutCustomerKeys } from '../customers/columns';
-import { prepared } from '../db/prepared';
+import { isAmongIds, prepared } from '../db/prepared';
 import { applications, approvalSteps, collateral } from '../db/schema';
 import { listDocuments } from '../documents/storage';
 import { found } from '../http/found';
@@ -22,7 +22,7 @@ const approverLimits = sql<Money[]>`to_json(array(
 
 const findApplications = prepared('application_details', (db) =>
   db.query.applications.findMany({
-    where: sql`${applications.id} = any(${sql.placeholder('ids')})`,
+    where: isAmongIds(applications.id, 'ids'),
     extras: {
       owner_name: nameOf<string>(applications.owner_id).as('owner_name'),
       approver_limits: approverLimits.as('approver_limits'),

@@ -3,7 +3,7 @@ import { mayRead } from '@/shared/applications/permissions';
 import type { CustomerDetail } from '@/shared/contract/customers';
 import { exposureOf } from '@/shared/loans/delinquency';
 import { withoutParticipants } from '../applications/columns';
-import { prepared } from '../db/prepared';
+import { isAmongIds, prepared } from '../db/prepared';
 import { applications, collateral, customers, loans } from '../db/schema';
 import { listDocuments } from '../documents/storage';
 import type { Scope } from '../http/route';
@@ -14,7 +14,7 @@ import { withoutCustomerKeys } from './columns';
 
 const findCustomers = prepared('customer_details', (db) =>
   db.query.customers.findMany({
-    where: sql`${customers.id} = any(${sql.placeholder('ids')})`,
+    where: isAmongIds(customers.id, 'ids'),
     columns: withoutCustomerKeys,
     with: {
       applications: {

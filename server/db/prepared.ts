@@ -1,3 +1,5 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 
 /**
@@ -11,4 +13,9 @@ export function prepared<Query>(name: string, build: (db: Db) => { prepare(name:
     bySession.set(db._.session, query);
     return query;
   };
+}
+
+/** The subquery hides the list's length. Seeing it, PostgreSQL would plan the whole statement again for every call. */
+export function isAmongIds(column: AnyPgColumn, placeholder: string): SQL {
+  return sql`${column} = any((select ${sql.placeholder(placeholder)}::uuid[])::uuid[])`;
 }

@@ -1,11 +1,11 @@
-import { asc, sql } from 'drizzle-orm';
+import { asc } from 'drizzle-orm';
 import type { LoanDetail } from '@/shared/contract/loans';
 import type { Day } from '@/shared/days';
 import { arrearsOf } from '@/shared/loans/delinquency';
 import { installmentId } from '@/shared/loans/schedule';
 import { withoutCustomerKeys } from '../customers/columns';
 import type { Db } from '../db/database';
-import { prepared } from '../db/prepared';
+import { isAmongIds, prepared } from '../db/prepared';
 import { collateral, installments, loans } from '../db/schema';
 import { found } from '../http/found';
 import { nestedPayments } from '../payments/columns';
@@ -16,7 +16,7 @@ import { withDpd, withoutLoanKeys } from './columns';
 // One statement, so that the balance, the schedule and the payments are of one moment.
 const findLoans = prepared('loan_details', (db) =>
   db.query.loans.findMany({
-    where: sql`${loans.id} = any(${sql.placeholder('ids')})`,
+    where: isAmongIds(loans.id, 'ids'),
     columns: withoutLoanKeys,
     extras: { assignee_name: nameOf(loans.assignee_id).as('assignee_name') },
     with: {

@@ -4,7 +4,7 @@ import type { LoanEvent, PromiseToPay, RecoveryAction } from '@/shared/contract/
 import type { Day } from '@/shared/days';
 import { judgePromises, type LedgerPayment } from '@/shared/recovery/promises';
 import type { Db } from '../db/database';
-import { prepared } from '../db/prepared';
+import { isAmongIds, prepared } from '../db/prepared';
 import { loanEvents, promises, recoveryActions } from '../db/schema';
 import { found } from '../http/found';
 import { nameOf } from '../users/storage';
@@ -29,7 +29,7 @@ const eventColumns = {
   to_name: nameOf(loanEvents.to_id),
 };
 
-export const isAmongLoans = (column: AnyPgColumn): SQL => sql`${column} = any(${sql.placeholder('loanIds')}::uuid[])`;
+export const isAmongLoans = (column: AnyPgColumn): SQL => isAmongIds(column, 'loanIds');
 
 const actionsOfLoans = prepared('actions_of_loans', (db) =>
   db
