@@ -6,11 +6,12 @@ import type { DocumentContent } from '@/shared/documents/content';
 import type { Issue } from '@/shared/documents/formats';
 import { referenceOf } from '@/shared/documents/rules';
 import { englishMessage } from '@/shared/messages';
-import { conflict, notFound } from '@/shared/problem';
+import { conflict } from '@/shared/problem';
 import type { Db } from '../db/database';
 import { readPage } from '../db/paging';
 import { prepared } from '../db/prepared';
 import { documentFiles, documents } from '../db/schema';
+import { found } from '../http/found';
 import type { Scope } from '../http/route';
 import { nameOf } from '../users/storage';
 
@@ -35,9 +36,7 @@ const selectBy = (column: 'id' | 'application_id' | 'customer_id') =>
 const [byId, byApplication, byCustomer] = [selectBy('id'), selectBy('application_id'), selectBy('customer_id')];
 
 export async function loadDocument(db: Db, id: string): Promise<DocumentRecord> {
-  const [row] = await byId(db).execute({ id });
-  if (!row) throw notFound();
-  return recordOf(row);
+  return recordOf(found(await byId(db).execute({ id })));
 }
 
 /** Newest first. */

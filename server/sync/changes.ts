@@ -8,6 +8,7 @@ import { loadCustomerDetails } from '../customers/detail';
 import { users } from '../db/schema';
 import type { Scope } from '../http/route';
 import { loadLoanDetails } from '../loans/detail';
+import { colleagueColumns } from '../users/storage';
 import { readMembers, type Member } from './members';
 
 /** 300 loans and their customers come in two replies. */
@@ -34,7 +35,7 @@ async function loadRecords(scope: Scope, members: Member[]): Promise<SyncRecord[
 async function colleaguesOf({ db, user }: Scope): Promise<Colleague[]> {
   if (user.role !== 'recovery') return [];
   return db
-    .select({ id: users.id, full_name: users.full_name, role: users.role, branch: users.branch })
+    .select(colleagueColumns)
     .from(users)
     .where(and(eq(users.role, 'recovery'), not(users.disabled)))
     .orderBy(users.full_name, users.id)

@@ -2,8 +2,7 @@ import { and, eq, not } from 'drizzle-orm';
 import { readPage } from '../db/paging';
 import { users } from '../db/schema';
 import { route, type Route } from '../http/route';
-
-const colleagueColumns = { id: users.id, full_name: users.full_name, role: users.role, branch: users.branch };
+import { colleagueColumns } from './storage';
 
 export const userRoutes: Route[] = [
   route('listUsers', ({ db, query }) =>

@@ -9,6 +9,7 @@ import { OperatorError } from '../operatorError';
 const { password_hash, disabled, ...publicColumns } = getTableColumns(users);
 
 export const userColumns = publicColumns;
+export const colleagueColumns = { id: users.id, full_name: users.full_name, role: users.role, branch: users.branch };
 
 export type Account = typeof users.$inferSelect;
 export type NewUser = Pick<User, 'email' | 'full_name' | 'role'> & Partial<Pick<User, 'approval_limit' | 'branch'>>;
