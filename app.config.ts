@@ -45,7 +45,7 @@ const config: ExpoConfig = {
   },
   web: { name: 'Credit Risk Management', output: 'single', favicon: './assets/mark.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 120, backgroundColor: PAPER }],

@@ -14,9 +14,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
-// In a browser, a module runs when it is first used rather than at launch.
+// For a browser, Babel turns imports into lazy ones, and Metro does the same for require().
 config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: platform === 'web' },
 });
 
 module.exports = config;

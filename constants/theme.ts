@@ -26,6 +26,7 @@ export const fonts = {
   regular: withFallback('Outfit_400Regular'),
   semibold: withFallback('Outfit_600SemiBold'),
   heavy: withFallback('Outfit_800ExtraBold'),
+  icons: 'Ionicons',
 } as const;
 
 export const typography = {

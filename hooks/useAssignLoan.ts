@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Loan } from '@/shared/contract/loans';
 import { useOnlineWrite } from './data';
 import { useSubmit } from './useSubmit';
@@ -15,19 +15,17 @@ export interface Assignment {
 }
 
 export function useAssignLoan(): Assignment {
-  const write = useOnlineWrite('assignLoan');
+  const { run: send } = useOnlineWrite('assignLoan');
   const { run, isBusy, error, reset } = useSubmit();
   const [loanId, setLoanId] = useState<string | null>(null);
 
-  const assign: Assignment['assign'] = (loan, assignee_id) =>
-    run(() => {
-      setLoanId(loan.id);
-      const body = { assignee_id, from_assignee_id: loan.assignee_id };
-      return Promise.all([
-        write.run({ id: loan.id, body }),
-        new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
-      ]);
-    });
-
-  return { assign, pendingLoanId: isBusy ? loanId : null, error, reset };
+  return useMemo(() => {
+    const assign: Assignment['assign'] = (loan, assignee_id) =>
+      run(() => {
+        setLoanId(loan.id);
+        const body = { assignee_id, from_assignee_id: loan.assignee_id };
+        return Promise.all([send({ id: loan.id, body }), new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))]);
+      });
+    return { assign, pendingLoanId: isBusy ? loanId : null, error, reset };
+  }, [run, send, isBusy, loanId, error, reset]);
 }

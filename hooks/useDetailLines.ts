@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
 import { DETAIL_NAMES, detailsTextOf, type DetailsText } from '@/lib/forms/actionDetails';
 import type { ActionDetails } from '@/shared/contract/recoveryRecords';
+import { useTranslation } from './useTranslation';
 
 /** The details that an action holds, in words. */
 export function useDetailLines(): (details: ActionDetails) => { label: string; value: string }[] {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { PromiseToPay, RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { resultLabels } from '@/shared/messages/recovery';
 import { toCents } from '@/shared/money';
 import { ACTION_TYPES, type ActionResult, type ActionType, type ContactWarning } from '@/shared/recovery/vocabulary';
 import { useAccount } from './data';
 import { useFormat } from './useFormat';
+import { useTranslation } from './useTranslation';
 
 export interface RecoveryText {
   typeOptions: { value: ActionType; label: string }[];

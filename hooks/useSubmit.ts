@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ApiError } from '@/lib/api';
 import { haptics } from '@/lib/device/haptics';
 import type { MessageParams } from '@/shared/messages';
@@ -28,7 +28,7 @@ export function useSubmit(fields: readonly string[] = []): Submission {
   const [attempt, setAttempt] = useState<{ isBusy?: boolean; error?: unknown }>({});
   const isRunning = useRef(false);
 
-  async function run(task: () => Promise<unknown>): Promise<boolean> {
+  const run = useCallback<Submission['run']>(async (task) => {
     if (isRunning.current) return false;
     isRunning.current = true;
     setAttempt({ isBusy: true });
@@ -43,7 +43,8 @@ export function useSubmit(fields: readonly string[] = []): Submission {
     } finally {
       isRunning.current = false;
     }
-  }
+  }, []);
+  const reset = useCallback(() => setAttempt((last) => (last.error ? {} : last)), []);
 
   const faults = faultsOf(attempt.error);
   const faulty = Object.keys(faults.fields);
@@ -53,6 +54,6 @@ export function useSubmit(fields: readonly string[] = []): Submission {
     error: attempt.error,
     isShownInFields: faulty.length > 0 && faulty.every((field) => fields.includes(field)),
     errorOf: (field) => message(faults.fields[field], faults.params),
-    reset: () => setAttempt((last) => (last.error ? {} : last)),
+    reset,
   };
 }

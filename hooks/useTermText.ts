@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { UNKNOWN } from '@/lib/i18n/format';
 import { collateralTotal } from '@/shared/applications/assessment';
 import type { TermsField } from '@/shared/applications/changes';
 import type { Terms } from '@/shared/contract/applications';
 import { useFormat } from './useFormat';
+import { useTranslation } from './useTranslation';
 
 /** Puts one of an application's terms into words. Collateral is told by its total. */
 export function useTermText(): (terms: Terms, field: TermsField) => string {

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
-import { ListDetail, useListDetail } from '@/components/ui/ListDetail';
+import { ListDetail } from '@/components/ui/ListDetail';
+import { RECORD_CARD_HEIGHT, RecordCard } from '@/components/ui/RecordCard';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Application } from '@/shared/contract/applications';
 import { ApplicationRow } from './ApplicationRow';
 import { ApplicationScreen } from './ApplicationScreen';
@@ -17,19 +17,14 @@ export function BesideApplication({ children }: { children: ReactNode }): ReactE
   );
 }
 
-type Props = Omit<ComponentProps<typeof DataList<Application>>, 'keyOf' | 'renderItem'>;
+const applicationCard = (application: Application): ReactElement => (
+  <RecordCard id={application.id}>
+    <ApplicationRow application={application} />
+  </RecordCard>
+);
+
+type Props = Omit<ComponentProps<typeof DataList<Application>>, 'rowHeight' | 'renderItem'>;
 
 export function ApplicationList(props: Props): ReactElement {
-  const { open, selectedId } = useListDetail();
-  return (
-    <DataList
-      {...props}
-      keyOf={(application) => application.id}
-      renderItem={(application) => (
-        <Card onPress={() => open(application.id)} selected={application.id === selectedId}>
-          <ApplicationRow application={application} />
-        </Card>
-      )}
-    />
-  );
+  return <DataList {...props} rowHeight={RECORD_CARD_HEIGHT} renderItem={applicationCard} />;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WaitingMark } from '@/components/sync/WaitingMark';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { serverNow } from '@/hooks/data';
+import { useClock } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { tatDaysOf } from '@/shared/applications/turnaround';
 import type { Application } from '@/shared/contract/applications';
@@ -21,7 +21,7 @@ export function ApplicationRow({ application, byNumber, onPress }: Props): React
   const { t } = useTranslation(['applications', 'common']);
   const format = useFormat();
   const { id, number, customer_name, product, amount, status, levels_done, required_levels } = application;
-  const waited = tatDaysOf({ ...application, steps: [] }, serverNow().toISOString());
+  const waited = useClock((now) => tatDaysOf({ ...application, steps: [] }, new Date(now).toISOString()));
   return (
     <ListRow
       title={byNumber ? number || t('unnumbered') : customer_name}

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ApplicationDetail } from '@/shared/contract/applications';
 import { ActionBar, hasActions } from './detail/ActionBar';
 import { ApplicationBody } from './detail/ApplicationBody';

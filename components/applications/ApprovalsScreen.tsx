@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount, useList } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ApplicationList, BesideApplication } from './ApplicationList';
 
 export function ApprovalsScreen(): ReactElement {

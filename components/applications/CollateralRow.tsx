@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
-import type { CollateralItem, CollateralType } from '@/shared/contract/applications';
+import type { CollateralItem } from '@/shared/contract/applications';
+import type { CollateralType } from '@/shared/applications/vocabulary';
 
 const ICONS: Record<CollateralType, IconName> = {
   property: 'home',

@@ -1,11 +1,11 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import { termsOf } from '@/shared/applications/changes';
 import { Editor } from './editor/Editor';
 

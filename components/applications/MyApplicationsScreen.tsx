@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Pills } from '@/components/ui/Pills';
 import { Screen } from '@/components/ui/Screen';
 import { useList } from '@/hooks/data';
 import { useMayCall } from '@/hooks/useMayCall';
-import { APPLICATION_FILTERS } from '@/shared/contract/applications';
+import { useTranslation } from '@/hooks/useTranslation';
+import { APPLICATION_FILTERS } from '@/shared/applications/vocabulary';
 import { ApplicationList, BesideApplication } from './ApplicationList';
 
 export function MyApplicationsScreen({ filter: asked }: { filter?: string }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/useTranslation';
 import { approverShortfall } from '@/shared/applications/assessment';
 import type { ApplicationDetail } from '@/shared/contract/applications';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import type { Tone } from '@/constants/theme';
-import type { ApplicationStatus } from '@/shared/contract/applications';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { ApplicationStatus } from '@/shared/applications/vocabulary';
 
 const TONES: Record<ApplicationStatus, Tone> = {
   draft: 'neutral',

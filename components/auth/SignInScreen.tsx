@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionEndedNote } from '@/components/sync/SessionEndedNote';
@@ -13,6 +12,7 @@ import { TextField } from '@/components/ui/TextField';
 import { colors, radius, space } from '@/constants/theme';
 import { useSession } from '@/hooks/data';
 import { useErrorText, useMessage } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ApiError } from '@/lib/api';
 import { signInSchema } from '@/shared/contract/auth';
 import { fieldCodesOf, type FieldCodes } from '@/shared/problem';

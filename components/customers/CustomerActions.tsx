@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { createDraft, useOnline } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { CustomerDetail } from '@/shared/contract/customers';
 
 export function CustomerActions({ customer }: { customer: CustomerDetail }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/ui/AmountField';
 import { Card } from '@/components/ui/Card';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { CustomerForm } from '@/hooks/useCustomerForm';
 import { useMessage } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { CustomerText } from '@/lib/forms/customerForm';
 import { CUSTOMER_TYPES } from '@/shared/contract/customerRecord';
 import { SECTORS, sectorLabel } from './sectors';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BusyOverlay } from '@/components/ui/BusyOverlay';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -14,6 +13,7 @@ import { useOnline, useRead } from '@/hooks/data';
 import { useCustomerForm } from '@/hooks/useCustomerForm';
 import { useErrorText, useMessage } from '@/hooks/useErrorText';
 import { useMayCall } from '@/hooks/useMayCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import { haptics } from '@/lib/device/haptics';
 import type { Customer } from '@/shared/contract/customerRecord';
 import { CustomerFields } from './CustomerFields';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Figures';
 import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { CustomerDetail } from '@/shared/contract/customers';
 import { toCents } from '@/shared/money';

@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { ApplicationRow } from '@/components/applications/ApplicationRow';
 import { CollateralRow } from '@/components/applications/CollateralRow';
 import { DocumentList } from '@/components/documents/DocumentList';
 import { LoanRow } from '@/components/loans/LoanRow';
 import { RecoveryHistory } from '@/components/recovery/RecoveryHistory';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/data';
 import { useMayCall } from '@/hooks/useMayCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { CustomerDetail } from '@/shared/contract/customers';
 import type { Loan } from '@/shared/contract/loans';
 import { CustomerActions } from './CustomerActions';
@@ -37,7 +38,7 @@ export function CustomerScreen({ id }: { id: string }): ReactElement {
   );
 }
 
-function Sections({ customer }: { customer: CustomerDetail }): ReactElement {
+const Sections = memo(function Sections({ customer }: { customer: CustomerDetail }): ReactElement {
   return (
     <>
       <CustomerHeader customer={customer} />
@@ -47,16 +48,18 @@ function Sections({ customer }: { customer: CustomerDetail }): ReactElement {
         renderItem={(item) => <ApplicationRow byNumber application={item} onPress={() => openApplication(item.id)} />}
       />
       <ListSection name="loans" items={customer.loans.filter(isActive)} renderItem={loanRow} />
-      <ListSection name="pastLoans" items={customer.loans.filter((loan) => !isActive(loan))} renderItem={loanRow} />
-      <ListSection
-        name="collateral"
-        items={customer.collateral}
-        renderItem={(item) => <CollateralRow item={item} onPress={() => openApplication(item.application_id)} />}
-      />
-      <Section name="recovery" count={customer.recovery_actions.length}>
-        <RecoveryHistory source={customer} />
-      </Section>
-      <DocumentList documents={customer.documents} />
+      <BelowFold>
+        <ListSection name="pastLoans" items={customer.loans.filter((loan) => !isActive(loan))} renderItem={loanRow} />
+        <ListSection
+          name="collateral"
+          items={customer.collateral}
+          renderItem={(item) => <CollateralRow item={item} onPress={() => openApplication(item.application_id)} />}
+        />
+        <Section name="recovery" count={customer.recovery_actions.length}>
+          <RecoveryHistory source={customer} />
+        </Section>
+        <DocumentList documents={customer.documents} />
+      </BelowFold>
     </>
   );
-}
+});

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
 import { IconTile } from '@/components/ui/Icon';
-import { ListDetail, useListDetail } from '@/components/ui/ListDetail';
+import { ListDetail } from '@/components/ui/ListDetail';
+import { RECORD_CARD_HEIGHT, RecordCard } from '@/components/ui/RecordCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useList } from '@/hooks/data';
 import { useMayCall } from '@/hooks/useMayCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Customer } from '@/shared/contract/customerRecord';
 import { CustomerScreen } from './CustomerScreen';
 import { GradeBadge } from './GradeBadge';
@@ -23,9 +23,19 @@ export function CustomersScreen(): ReactElement {
   );
 }
 
+const customerCard = ({ id, name, type, number, national_id, risk_grade }: Customer): ReactElement => (
+  <RecordCard id={id}>
+    <ListRow
+      leading={<IconTile name={type === 'business' ? 'business' : 'person'} />}
+      title={name}
+      subtitle={`${number} · ${national_id}`}
+      trailing={<GradeBadge grade={risk_grade} />}
+    />
+  </RecordCard>
+);
+
 function CustomerList(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
-  const { open, selectedId } = useListDetail();
   const mayCreate = useMayCall('createCustomer');
   const [query, setQuery] = useState('');
   const list = useList('listCustomers', { query: { q: query || undefined } });
@@ -34,17 +44,8 @@ function CustomerList(): ReactElement {
       <DataList<Customer>
         list={list}
         header={<SearchBox label={t('search')} onSearch={setQuery} />}
-        keyOf={(customer) => customer.id}
-        renderItem={({ id, name, type, number, national_id, risk_grade }) => (
-          <Card onPress={() => open(id)} selected={id === selectedId}>
-            <ListRow
-              leading={<IconTile name={type === 'business' ? 'business' : 'person'} />}
-              title={name}
-              subtitle={`${number} · ${national_id}`}
-              trailing={<GradeBadge grade={risk_grade} />}
-            />
-          </Card>
-        )}
+        rowHeight={RECORD_CARD_HEIGHT}
+        renderItem={customerCard}
         empty={
           query
             ? { icon: 'search', title: t('noMatch', { query }), text: t('noMatchText') }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function GradeBadge({ grade }: { grade: number | null }): ReactElement {
   const { t } = useTranslation('customers');

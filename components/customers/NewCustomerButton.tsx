@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useOnline } from '@/hooks/data';
 import { useMayCall } from '@/hooks/useMayCall';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Draws nothing for a role that cannot add customers. */
 export function NewCustomerButton(): ReactElement | null {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useAccount, useOnline, useOnlineWrite } from '@/hooks/data';
 import { useErrorText, useMessage } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { DocumentRecord } from '@/shared/contract/documents';
 import { mayGenerate } from '@/shared/documents/rules';
 

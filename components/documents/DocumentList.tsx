@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { DocumentRecord } from '@/shared/contract/documents';
 import { DocumentRows } from './DocumentRows';
 import { type DocumentedApplication, GenerateButtons } from './GenerateButtons';

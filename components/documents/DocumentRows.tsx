@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { type IconName, IconTile } from '@/components/ui/Icon';
 import { Column, Divider } from '@/components/ui/Layout';
@@ -9,9 +8,11 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { useLiveDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
-import { PRODUCTS } from '@/shared/contract/applications';
-import type { DocumentKind, DocumentRecord, DocumentStatus } from '@/shared/contract/documents';
+import { PRODUCTS } from '@/shared/applications/vocabulary';
+import type { DocumentRecord } from '@/shared/contract/documents';
+import type { DocumentKind, DocumentStatus } from '@/shared/documents/vocabulary';
 import { DocumentFailure } from './DocumentFailure';
 
 const KIND_ICONS: Record<DocumentKind, IconName> = {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/hooks/useTranslation';
 import { DocumentFailure } from './DocumentFailure';
 import { PdfViewer } from './PdfViewer';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BusyOverlay } from '@/components/ui/BusyOverlay';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useAccount, useOnline, useOnlineWrite } from '@/hooks/data';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Application } from '@/shared/contract/applications';
-import { APPLICATION_DOCUMENT_KINDS, type ApplicationDocumentKind } from '@/shared/contract/documents';
+import { APPLICATION_DOCUMENT_KINDS, type ApplicationDocumentKind } from '@/shared/documents/vocabulary';
 import { applicationDocumentRefusal, mayGenerate } from '@/shared/documents/rules';
 
 export type DocumentedApplication = Pick<Application, 'id' | 'status' | 'submitted_at'>;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BusyOverlay } from '@/components/ui/BusyOverlay';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount, useList, useOnline, useOnlineWrite, useToday, useWriteState } from '@/hooks/data';
 import { useErrorText, useMessage } from '@/hooks/useErrorText';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Loan } from '@/shared/contract/loans';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { mayGenerate, noticeLetterRefusal } from '@/shared/documents/rules';

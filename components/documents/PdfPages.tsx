@@ -1,10 +1,10 @@
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { lazy, type ReactElement, Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loaded';
 import { colors } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { PdfPagesProps } from '@/lib/documents/ports';
 
 // Expo Go lacks this library's native code, and would crash on importing it.

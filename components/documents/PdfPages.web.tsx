@@ -1,7 +1,7 @@
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loading } from '@/components/ui/Loaded';
 import { cardShadow, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { drawPages } from '@/lib/documents/drawPages';
 import type { PdfPagesProps } from '@/lib/documents/ports';
 

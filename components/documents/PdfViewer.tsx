@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { Read } from '@/hooks/data';
 import { usePdf } from '@/hooks/useDocuments';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UnreachableError } from '@/lib/api';
 import { SHARE_ACTION } from '@/lib/documents/pdfFile';
 import type { PdfFile } from '@/lib/documents/ports';

@@ -1,6 +1,5 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile, type IconName } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Role } from '@/shared/contract/endpoint';
 import type { Home } from '@/shared/contract/home';
 

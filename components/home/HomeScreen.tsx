@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, memo, type ReactElement } from 'react';
 import { ApplicationRow } from '@/components/applications/ApplicationRow';
 import { NewCustomerButton } from '@/components/customers/NewCustomerButton';
 import { RecoveryMonth } from '@/components/recovery/RecoveryMonth';
@@ -11,6 +10,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { serverNow, useAccount, useCalendar, useRead } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Home } from '@/shared/contract/home';
 import { Counters } from './Counters';
 
@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-function NextWork({ home }: { home: Home }): ReactElement | null {
+const NextWork = memo(function NextWork({ home }: { home: Home }): ReactElement | null {
   const { t } = useTranslation('home');
   const { role } = home.user;
   if (!home.has_customers) {
@@ -62,4 +62,4 @@ function NextWork({ home }: { home: Home }): ReactElement | null {
       ))}
     </Card>
   );
-}
+});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, space, type Tone } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Format } from '@/lib/i18n/format';
 import type { Installment } from '@/shared/contract/loans';
 import type { Day } from '@/shared/days';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Loan } from '@/shared/contract/loans';
 
 /** The DPD of an active loan, and the status of any other. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { Loan } from '@/shared/contract/loans';
 import { LoanBadge } from './LoanBadge';

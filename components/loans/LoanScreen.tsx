@@ -1,14 +1,15 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState, type ReactElement } from 'react';
 import { AddActionButton } from '@/components/recovery/AddActionButton';
 import { CaseCard } from '@/components/recovery/CaseCard';
 import { RecoveryHistory } from '@/components/recovery/RecoveryHistory';
 import { ParkedNotice } from '@/components/sync/ParkedNotice';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/data';
 import { useMayCall } from '@/hooks/useMayCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LoanDetail } from '@/shared/contract/loans';
 import { LoanSummary } from './LoanSummary';
 import { PaymentActions, type PaymentKind } from './PaymentActions';
@@ -32,10 +33,7 @@ export function LoanScreen({ id }: { id: string }): ReactElement {
       <Loaded read={read}>
         {(loan) => (
           <>
-            <ParkedNotice id={loan.id} />
-            <LoanSummary loan={loan} />
-            <CaseCard loan={loan} />
-            <Records loan={loan} historyFirst={mayRecover} />
+            <Cards loan={loan} historyFirst={mayRecover} />
             {recording && (
               <PaymentSheet loan={loan} settle={recording === 'settlement'} onClose={() => setRecording(null)} />
             )}
@@ -46,19 +44,21 @@ export function LoanScreen({ id }: { id: string }): ReactElement {
   );
 }
 
-/** The long lists start below the fold, so they are drawn just after the screen has opened. */
-function Records({ loan, historyFirst }: { loan: LoanDetail; historyFirst: boolean }): ReactElement | null {
-  const hasOpened = useDeferredValue(true, false);
-  if (!hasOpened) return null;
+const Cards = memo(function Cards({ loan, historyFirst }: { loan: LoanDetail; historyFirst: boolean }): ReactElement {
   return (
     <>
-      {historyFirst && <HistoryCard loan={loan} />}
-      <PaymentsCard loan={loan} />
-      <ScheduleCard loan={loan} />
-      {!historyFirst && <HistoryCard loan={loan} />}
+      <ParkedNotice id={loan.id} />
+      <LoanSummary loan={loan} />
+      <CaseCard loan={loan} />
+      <BelowFold>
+        {historyFirst && <HistoryCard loan={loan} />}
+        <PaymentsCard loan={loan} />
+        <ScheduleCard loan={loan} />
+        {!historyFirst && <HistoryCard loan={loan} />}
+      </BelowFold>
     </>
   );
-}
+});
 
 function HistoryCard({ loan }: { loan: LoanDetail }): ReactElement {
   const { t } = useTranslation('recovery');

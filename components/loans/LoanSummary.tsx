@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -11,8 +10,10 @@ import { TextLink } from '@/components/ui/TextLink';
 import type { Tone } from '@/constants/theme';
 import { useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN } from '@/lib/i18n/format';
-import type { LoanDetail, LoanStatus } from '@/shared/contract/loans';
+import type { LoanDetail } from '@/shared/contract/loans';
+import type { LoanStatus } from '@/shared/loans/vocabulary';
 import { isOverdue } from '@/shared/loans/delinquency';
 
 const TONES: Record<LoanStatus | 'overdue', Tone> = {

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { DataList } from '@/components/ui/DataList';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
-import { ListDetail, useListDetail } from '@/components/ui/ListDetail';
+import { ListDetail } from '@/components/ui/ListDetail';
+import { RECORD_CARD_HEIGHT, RecordCard } from '@/components/ui/RecordCard';
 import { Pills } from '@/components/ui/Pills';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useList } from '@/hooks/data';
-import { DPD_BANDS, type DpdBand, type Loan, type LoanQuery } from '@/shared/contract/loans';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Loan, LoanQuery } from '@/shared/contract/loans';
+import { DPD_BANDS, type DpdBand } from '@/shared/loans/vocabulary';
 import { LoanRow } from './LoanRow';
 import { LoanScreen } from './LoanScreen';
 
@@ -25,9 +26,14 @@ export function LoansScreen(): ReactElement {
   );
 }
 
+const loanCard = (loan: Loan): ReactElement => (
+  <RecordCard id={loan.id}>
+    <LoanRow showsCustomer loan={loan} />
+  </RecordCard>
+);
+
 function LoanList(): ReactElement {
   const { t } = useTranslation(['loans', 'common']);
-  const { open, selectedId } = useListDetail();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<LoanQuery['status']>('active');
   const [band, setBand] = useState<DpdBand>();
@@ -72,12 +78,8 @@ function LoanList(): ReactElement {
             />
           </>
         }
-        keyOf={(loan) => loan.id}
-        renderItem={(loan) => (
-          <Card onPress={() => open(loan.id)} selected={loan.id === selectedId}>
-            <LoanRow showsCustomer loan={loan} />
-          </Card>
-        )}
+        rowHeight={RECORD_CARD_HEIGHT}
+        renderItem={loanCard}
         empty={emptyState()}
       />
     </Screen>

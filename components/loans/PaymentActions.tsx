@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useOnline } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export type PaymentKind = 'payment' | 'settlement';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Inset } from '@/components/ui/Card';
 import { Fact, Figure, Figures } from '@/components/ui/Figures';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LoanDetail } from '@/shared/contract/loans';
 import { replayLedger, settlementQuote, type LedgerEntry } from '@/shared/loans/ledger';
 import { previewPayment, type Coverage } from '@/shared/loans/payments';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
@@ -10,6 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { newId, useOnline, useOnlineWrite, useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useTranslation } from '@/hooks/useTranslation';
 import { readPayment, type PaymentText } from '@/lib/forms/paymentForm';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { LoanDetail } from '@/shared/contract/loans';

@@ -1,5 +1,4 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useOnline, useOnlineWrite } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
 import { useMayCall } from '@/hooks/useMayCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { LoanDetail, Payment } from '@/shared/contract/loans';
 import { reversalRefusal } from '@/shared/loans/payments';

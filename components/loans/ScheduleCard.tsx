@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LoanDetail } from '@/shared/contract/loans';
 import { unpaidCents } from '@/shared/loans/delinquency';
 import { InstallmentRow } from './InstallmentRow';

@@ -1,10 +1,10 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { colors } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveTabBarContext } from '@/components/ui/aboveTabBar';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, space, typography } from '@/constants/theme';
 import { useAccount } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Role } from '@/shared/contract/endpoint';
 
 interface Tab {

@@ -1,17 +1,10 @@
-import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
-import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
-import { Outfit_800ExtraBold } from '@expo-google-fonts/outfit/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { Navigator, SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useSession } from '@/hooks/data';
+import { useCanDrawText } from '@/hooks/useCanDrawText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { restoreLanguage } from '@/lib/i18n';
-import { stackOptions } from './stackOptions';
-
-const FONTS = { Outfit_400Regular, Outfit_600SemiBold, Outfit_800ExtraBold, ...Ionicons.font };
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -19,10 +12,8 @@ void SplashScreen.preventAutoHideAsync();
 export function RootNavigator(): ReactElement | null {
   const { status } = useSession();
   const language = useLanguage();
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const canDrawText = useCanDrawText();
   const [languageKnown, setLanguageKnown] = useState(false);
-  // A browser swaps fonts in by itself.
-  const canDrawText = fontsLoaded || fontError !== null || Platform.OS === 'web';
   const ready = canDrawText && languageKnown && status !== 'starting';
 
   useEffect(() => {
@@ -39,14 +30,26 @@ export function RootNavigator(): ReactElement | null {
   }, [language]);
 
   if (!ready) return null;
+  // Only one of the two exists at a time, so they need no stack, whose views every change of screen would draw again.
   return (
-    <Stack screenOptions={stackOptions}>
+    <Navigator>
       <Stack.Protected guard={status === 'signed_in'}>
-        <Stack.Screen name="(app)" />
+        <Navigator.Screen name="(app)" />
       </Stack.Protected>
       <Stack.Protected guard={status !== 'signed_in'}>
-        <Stack.Screen name="sign-in" />
+        <Navigator.Screen name="sign-in" />
       </Stack.Protected>
-    </Stack>
+      <CurrentScreen />
+    </Navigator>
+  );
+}
+
+/** `NavigationContent` is what lets a form further down refuse to be left. */
+function CurrentScreen(): ReactElement {
+  const { NavigationContent } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <Navigator.Slot />
+    </NavigationContent>
   );
 }

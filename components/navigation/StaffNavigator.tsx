@@ -6,7 +6,9 @@ import { SessionWarning } from '@/components/sync/SessionWarning';
 import { preloadSheetPanel } from '@/components/ui/loadSheetPanel';
 import { colors } from '@/constants/theme';
 import { useSession } from '@/hooks/data';
-import { stackOptions } from './stackOptions';
+
+/** Each `Screen` draws its own header. */
+const stackOptions = { headerShown: false, contentStyle: { backgroundColor: colors.page } } as const;
 
 /** Long enough for the first screen to have drawn. */
 const PRELOAD_AFTER_MS = 500;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { useToday } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { STATUS_TONES } from './looks';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/hooks/data';
 import { useMessage } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Loan } from '@/shared/contract/loans';
 import { isOverdue } from '@/shared/loans/delinquency';
 

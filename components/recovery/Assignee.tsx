@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconTile } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/hooks/data';
 import { useAssignLoan } from '@/hooks/useAssignLoan';
 import { useMayCall } from '@/hooks/useMayCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LoanDetail } from '@/shared/contract/loans';
 import { HandoverSheet } from './HandoverSheet';
 import { TakeLoanButton } from './TakeLoanButton';

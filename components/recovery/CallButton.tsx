@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { serverNow } from '@/hooks/data';
 import { useFairContact } from '@/hooks/useFairContact';
 import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { dial, dialableNumber } from '@/lib/device/dialler';
 import type { ContactStanding } from '@/shared/contract/recoveryRecords';
 

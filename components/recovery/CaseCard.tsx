@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WaitingMark } from '@/components/sync/WaitingMark';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { useFairContact } from '@/hooks/useFairContact';
 import { useFormat } from '@/hooks/useFormat';
 import { useMayCall } from '@/hooks/useMayCall';
 import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { likelyType, plannedInOrder } from '@/lib/forms/outcomeForm';
 import type { LoanDetail } from '@/shared/contract/loans';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';

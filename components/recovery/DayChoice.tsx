@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateControl } from '@/components/ui/DateControl';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { Pills } from '@/components/ui/Pills';
 import { useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { addDays, type Day } from '@/shared/days';
 
 const DAYS_AHEAD = { today: 0, tomorrow: 1, inThreeDays: 3, inAWeek: 7, inTwoWeeks: 14 };

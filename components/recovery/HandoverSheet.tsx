@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Loaded } from '@/components/ui/Loaded';
@@ -10,6 +9,7 @@ import { useOnline } from '@/hooks/data';
 import { useAssignLoan } from '@/hooks/useAssignLoan';
 import { useMessage } from '@/hooks/useErrorText';
 import { useRecoveryOfficers } from '@/hooks/useRecoveryOfficers';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { LoanDetail } from '@/shared/contract/loans';
 

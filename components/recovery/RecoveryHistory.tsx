@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FirstFew } from '@/components/loans/FirstFew';
 import { WaitingMark } from '@/components/sync/WaitingMark';
 import { Badge } from '@/components/ui/Badge';
@@ -9,6 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { Loan, Payment } from '@/shared/contract/loans';
 import { historyOf, type HistoryEntry, type HistorySource } from '@/shared/recovery/history';

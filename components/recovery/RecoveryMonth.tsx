@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BarChart } from '@/components/ui/BarChart';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact, Figure, Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { RecoveryMonth as Month } from '@/shared/contract/recoveryRecords';

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState, type ReactElement } from 'react';
 import { LoanScreen } from '@/components/loans/LoanScreen';
 import { Button } from '@/components/ui/Button';
 import { DataList } from '@/components/ui/DataList';
@@ -12,10 +11,11 @@ import { Screen } from '@/components/ui/Screen';
 import { useList } from '@/hooks/data';
 import { useAssignLoan } from '@/hooks/useAssignLoan';
 import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { WorkItem, Worklist } from '@/shared/contract/recovery';
 import { COUNT_CAP, WORK_LISTS, type WorkList } from '@/shared/recovery/vocabulary';
 import { OutcomeSheet } from './outcome/OutcomeSheet';
-import { WorkCard } from './WorkCard';
+import { WORK_CARD_HEIGHT, WorkCard } from './WorkCard';
 
 const countText = (count: number): string => (count < COUNT_CAP ? String(count) : `${COUNT_CAP - 1}+`);
 
@@ -35,6 +35,10 @@ function WorkLists(): ReactElement {
   const list = useList('getWorklist', { query: { list: name } });
   const assignment = useAssignLoan();
   const [target, setTarget] = useState<OutcomeTarget | null>(null);
+  const renderCard = useCallback(
+    (item: WorkItem) => <WorkCard item={item} assignment={assignment} onRecord={setTarget} />,
+    [assignment],
+  );
 
   // The pills keep their counts, and so their places, while another list loads.
   const [counts, setCounts] = useState<Worklist['counts']>();
@@ -72,8 +76,8 @@ function WorkLists(): ReactElement {
             <ErrorNotice error={assignment.error} />
           </>
         }
-        keyOf={(item) => item.id}
-        renderItem={(item) => <WorkCard item={item} assignment={assignment} onRecord={setTarget} />}
+        rowHeight={WORK_CARD_HEIGHT}
+        renderItem={renderCard}
         empty={emptyState()}
       />
       {target && <OutcomeSheet target={target} onClose={() => setTarget(null)} />}

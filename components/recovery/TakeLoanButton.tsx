@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useAccount, useOnline } from '@/hooks/data';
 import type { Assignment } from '@/hooks/useAssignLoan';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Loan } from '@/shared/contract/loans';
 
 interface Props {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { WaitingMark } from '@/components/sync/WaitingMark';
 import { Badge } from '@/components/ui/Badge';
@@ -17,12 +16,15 @@ import { useFairContact } from '@/hooks/useFairContact';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { likelyType } from '@/lib/forms/outcomeForm';
 import type { WorkItem } from '@/shared/contract/recovery';
 import { CallButton } from './CallButton';
 import { REASON_TONES } from './looks';
 import { TakeLoanButton } from './TakeLoanButton';
 import { Warnings } from './Warnings';
+
+export const WORK_CARD_HEIGHT = 240;
 
 interface Props {
   item: WorkItem;

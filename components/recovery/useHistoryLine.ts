@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { Payment } from '@/shared/contract/loans';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DocumentRows } from '@/components/documents/DocumentRows';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
 import { useList } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const PAGE_SIZE = 10;
 

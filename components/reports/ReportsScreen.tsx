@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openDocument } from '@/components/documents/DocumentRows';
 import { BusyOverlay } from '@/components/ui/BusyOverlay';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useOnline, useRead, useToday } from '@/hooks/data';
 import { useTatExport } from '@/hooks/useTatExport';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { TatQuery } from '@/shared/contract/reports';
 import { addDays } from '@/shared/days';
 import { rangeErrors } from '@/shared/reports/tat';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
 import { Figure, Figures } from '@/components/ui/Figures';
 import { Column, Divider } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN } from '@/lib/i18n/format';
 import type { TatReport } from '@/shared/contract/reports';
 import { bandLabel, TARGET_DAYS } from '@/shared/reports/tat';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
@@ -7,7 +6,8 @@ import { Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { scaledWithText } from '@/components/ui/textScale';
 import { useMessage } from '@/hooks/useErrorText';
-import { PRODUCTS } from '@/shared/contract/applications';
+import { useTranslation } from '@/hooks/useTranslation';
+import { PRODUCTS } from '@/shared/applications/vocabulary';
 import type { TatQuery } from '@/shared/contract/reports';
 import type { FieldCodes } from '@/shared/problem';
 

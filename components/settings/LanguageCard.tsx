@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Pills } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useTranslation } from '@/hooks/useTranslation';
 import { type Language, LANGUAGES, setLanguage } from '@/lib/i18n';
 
 /** Each in its own language, so that anyone can find theirs. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Figures';
 import { IconTile } from '@/components/ui/Icon';
@@ -7,6 +6,7 @@ import { Column, Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CacheStatus } from '@/components/sync/CacheStatus';
 import { SignOutButton } from '@/components/sync/SignOutButton';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LanguageCard } from './LanguageCard';
 import { ProfileCard } from './ProfileCard';
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact, Figure, Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
 import { useHoldings, useLastSync, useOutbox, useStorageProblem } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN } from '@/lib/i18n/format';
 
 const BYTES_PER_MEGABYTE = 1_000_000;

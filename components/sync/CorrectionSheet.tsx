@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -7,6 +6,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useList, useSyncActions } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import { correctablesOf, corrected, type Corrections } from '@/lib/offline/outbox/resolution';
 import type { RecoveryWrite } from '@/lib/offline/outbox/write';
 import { MAX_PAGE_SIZE } from '@/shared/contract/fields';

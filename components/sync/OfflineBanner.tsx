@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { useOnline, useOutbox, useStorageProblem, useSyncProgress, type Read } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Strip } from './Strip';
 import { useMomentText } from './useMomentText';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useOutbox } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isConflict, writesAbout } from '@/lib/offline/outbox/write';
 import { useRefusalText } from './useRefusalText';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useSession } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Says why the user is at Sign-in without having signed out. */
 export function SessionEndedNote(): ReactElement | null {

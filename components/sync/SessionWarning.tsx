@@ -1,6 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { layout, tones } from '@/constants/theme';
 import { useAccount, useClock, useOnline, useSession } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Strip } from './Strip';
 
 /** Minutes before the end. A warning that was put off comes back at the next. */

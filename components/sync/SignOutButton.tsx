@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Column } from '@/components/ui/Layout';
 import { useOutbox, useSession } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('sync');

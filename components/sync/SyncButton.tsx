@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/Button';
 import { useOnline, useOutbox } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const open = (): void => router.navigate('/sync');
 

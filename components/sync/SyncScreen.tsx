@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { pageStyles } from '@/components/ui/page';
 import { Screen } from '@/components/ui/Screen';
 import { useOutbox, useSyncActions } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import { sendableOf } from '@/lib/offline/outbox/write';
 import { CacheStatus } from './CacheStatus';
 import { WriteCard } from './WriteCard';

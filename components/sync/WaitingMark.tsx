@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { useWriteState } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Marks an application, a recovery action or a loan that has unsent work. */
 export function WaitingMark({ id }: { id: string }): ReactElement | null {

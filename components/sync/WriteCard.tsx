@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { confirm } from '@/components/ui/confirm';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Text } from '@/components/ui/Text';
 import { useOnline, useSyncActions } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isConflict, type Write } from '@/lib/offline/outbox/write';
 import { CorrectionSheet } from './CorrectionSheet';
 import { useRefusalText } from './useRefusalText';

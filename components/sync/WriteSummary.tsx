@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Inset } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
 import { useTermText } from '@/hooks/useTermText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { executionOf, type DraftWrite, type RecoveryWrite, type Write } from '@/lib/offline/outbox/write';
 import { useActionText } from './useActionText';

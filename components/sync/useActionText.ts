@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useDetailLines } from '@/hooks/useDetailLines';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { ActionField, Corrections } from '@/lib/offline/outbox/resolution';

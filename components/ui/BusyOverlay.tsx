@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Spinner from 'react-native-loading-spinner-overlay';
 import { colors, typography } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** A quick call finishes before the overlay would flash. */
 const SLOW_AFTER_MS = 400;

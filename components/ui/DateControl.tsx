@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { dayOfLocalDate, localDateOf } from '@/lib/i18n/localDate';
 import type { Day } from '@/shared/days';
 import type { DateControlProps } from './controlProps';
@@ -17,7 +17,7 @@ function nearestAllowed(day: Day, min?: Day, max?: Day): Day {
 
 /** Opens a dialog on Android, and unfolds a calendar under the field on iOS. */
 export function DateControl({ label, value, min, max, invalid, onChange }: DateControlProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const [open, setOpen] = useState(false);
@@ -54,7 +54,7 @@ export function DateControl({ label, value, min, max, invalid, onChange }: DateC
         <DateTimePicker
           {...picker}
           display="inline"
-          locale={i18n.language}
+          locale={format.language}
           themeVariant="light"
           accentColor={colors.primary}
         />

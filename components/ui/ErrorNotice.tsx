@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ApiError, UnreachableError } from '@/lib/api';
 import { Button } from './Button';
 import { Notice } from './Notice';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncButton } from '@/components/sync/SyncButton';
 import { colors, layout, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { IconButton } from './Button';
 import { goBack } from './goBack';
 import { Row } from './Layout';

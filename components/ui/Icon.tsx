@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, tones, type Tone } from '@/constants/theme';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, fonts, radius, tones, type Tone } from '@/constants/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -14,7 +14,15 @@ interface IconProps {
 
 /** Decoration only: the words beside an icon, or its button's label, carry the meaning. */
 export function Icon({ name, size = 18, tone, color = colors.text }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={tone ? tones[tone].ink : color} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: tone ? tones[tone].ink : color }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
 
 /** An icon in a tinted square. */
@@ -27,5 +35,6 @@ export function IconTile({ name, tone = 'primary', size = 36 }: Omit<IconProps, 
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: fonts.icons, userSelect: 'none' },
   tile: { borderRadius: radius.tile, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '@/constants/theme';
 import type { Read } from '@/hooks/data';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, layout, space } from '@/constants/theme';
-import { storableText } from '@/shared/contract/fields';
+import { useTranslation } from '@/hooks/useTranslation';
+import { storableText } from '@/shared/storableText';
 import { IconButton } from './Button';
 import { controlStyles } from './Field';
 import { Icon } from './Icon';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Field, type FieldProps } from './Field';
 import type { Option } from './Pills';
 import { SelectControl } from './SelectControl';

@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radius, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { IconButton } from './Button';
 import { KeyboardInset } from './Keyboard';
 import { Column, Row } from './Layout';

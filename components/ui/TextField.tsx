@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, layout, space } from '@/constants/theme';
-import { storableText } from '@/shared/contract/fields';
+import { storableText } from '@/shared/storableText';
 import { Field, controlStyles, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Button, ButtonRow } from './Button';
 import { Card } from './Card';
 import type { Question } from './question';

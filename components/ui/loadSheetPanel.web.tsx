@@ -1,6 +1,6 @@
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import type { SheetPanel as Panel } from './SheetPanel';

@@ -1,5 +1,4 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo } from 'react';
 import { connection, UnreachableError } from '@/lib/api';
 import type { ReadRequest } from '@/lib/offline/cacheKeys';
@@ -8,6 +7,7 @@ import type { Workspace } from '@/lib/offline/workspace';
 import { updateSession } from '@/lib/session';
 import type { Call, EndpointName, Reply } from '@/shared/contract';
 import type { Home } from '@/shared/contract/home';
+import { useFocus, useSettledInView } from './useFocus';
 import { useOnline, useOpenAccount, useToday } from './useSession';
 import { useView } from './useView';
 
@@ -60,14 +60,17 @@ export function useRead<Name extends EndpointName>(
   const { workspace, queries } = useOpenAccount();
   const request = useRequest(name, call);
   const isOnline = useOnline();
-  const isFocused = useIsFocused();
-  const conditions = { today: useToday(), isOffline: !isOnline, isLive: isFocused };
-  const { view, missing } = useView(workspace, enabled ? request : null, conditions);
+  const focus = useFocus();
+  const conditions = { today: useToday(), isOffline: !isOnline };
+  const { view, missing } = useView(workspace, enabled ? request : null, focus, conditions);
   const data = view?.data as Reply<Name> | undefined;
 
   const isUnsent =
     name === 'getApplication' && (data as Reply<'getApplication'> | undefined)?.version === UNSENT_VERSION;
-  const isActive = enabled && isOnline && isFocused && !isUnsent;
+  // What the device holds is drawn first, and the request follows.
+  const isSettled = useSettledInView(focus);
+  const mayFetch = enabled && isOnline && !isUnsent;
+  const isActive = mayFetch && (view ? isSettled : focus.isInView());
   const {
     error,
     isFetching,
@@ -95,12 +98,13 @@ export function useRead<Name extends EndpointName>(
     else void fetchAgain();
   }, [fetchAgain]);
 
+  const isRefreshing = isFetching || (mayFetch && !isSettled);
   return useMemo(() => {
-    const common = { error, isRefreshing: isFetching, refetch };
+    const common = { error, isRefreshing, refetch };
     if (view) return { ...common, ...view, status: 'ready', data: view.data as Reply<Name> };
     const isReading = missing.length > 0 || !enabled;
     const hasFailed = error && !isFetching && (isOnline || hasTimedOut(error));
     const status = isReading ? 'loading' : hasFailed ? 'error' : isOnline ? 'loading' : 'unavailable';
     return { ...common, status, data: undefined, asOf: null, partial: false };
-  }, [view, missing, enabled, error, isFetching, isOnline, refetch]);
+  }, [view, missing, enabled, error, isFetching, isRefreshing, isOnline, refetch]);
 }

@@ -5,6 +5,7 @@ import { viewOf } from '@/lib/offline/views';
 import { Held, type View } from '@/lib/offline/views/held';
 import type { Workspace } from '@/lib/offline/workspace';
 import type { Day } from '@/shared/days';
+import type { Focus } from './useFocus';
 
 export interface ViewState {
   view: View<unknown> | null;
@@ -15,20 +16,23 @@ export interface ViewState {
 interface Conditions {
   today: Day;
   isOffline: boolean;
-  /** A screen that is covered keeps what it has, and catches up when it shows again. */
-  isLive: boolean;
 }
 
 const NOTHING: ViewState = { view: null, missing: [] };
 
 /** Works a view out again only when the cache or the outbox has changed, and keeps the parts that are the same. */
-function createViewer(workspace: Workspace, request: ReadRequest | null): (conditions: Conditions) => ViewState {
+function createViewer(
+  workspace: Workspace,
+  request: ReadRequest | null,
+  focus: Focus,
+): (conditions: Conditions) => ViewState {
   let inputs: unknown[] = [];
   let state = NOTHING;
-  return ({ today, isOffline, isLive }) => {
+  return ({ today, isOffline }) => {
     const current = [workspace.cache.state.getState().revision, workspace.outbox.writes, today, isOffline];
     const isUnchanged = current.every((input, index) => input === inputs[index]);
-    if (!request || isUnchanged || (!isLive && state.view)) return state;
+    // A screen that is covered keeps what it has, and catches up when it shows again.
+    if (!request || isUnchanged || (state.view && !focus.isInView())) return state;
     inputs = current;
     const held = new Held(workspace, today, isOffline);
     const view = viewOf(held, request, workspace.replies.keyOf(request));
@@ -38,14 +42,23 @@ function createViewer(workspace: Workspace, request: ReadRequest | null): (condi
 }
 
 /** `request` must keep its identity for as long as it is the same. */
-export function useView(workspace: Workspace, request: ReadRequest | null, conditions: Conditions): ViewState {
-  const read = useMemo(() => createViewer(workspace, request), [workspace, request]);
+export function useView(
+  workspace: Workspace,
+  request: ReadRequest | null,
+  focus: Focus,
+  conditions: Conditions,
+): ViewState {
+  const read = useMemo(() => createViewer(workspace, request, focus), [workspace, request, focus]);
   const subscribe = useMemo(
     () => (onChange: () => void) => {
-      const subscriptions = [workspace.cache.state.subscribe(onChange), workspace.outbox.state.subscribe(onChange)];
+      const subscriptions = [
+        workspace.cache.state.subscribe(onChange),
+        workspace.outbox.state.subscribe(onChange),
+        focus.watch(onChange),
+      ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
-    [workspace],
+    [workspace, focus],
   );
   const state = useSyncExternalStore(subscribe, () => read(conditions));
 

@@ -1,7 +1,8 @@
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import { strFromU8 } from 'fflate';
-import { endpoints, type Call, type EndpointName, type Endpoints, type Reply } from '@/shared/contract';
-import type { Endpoint } from '@/shared/contract/endpoint';
+import type { Call, EndpointName, Endpoints, Reply } from '@/shared/contract';
+import { addresses } from '@/shared/contract/addresses';
+import type { Address } from '@/shared/contract/endpoint';
 import type { ErrorReply } from '@/shared/contract/fields';
 import { ApiError, UnreachableError } from './errors';
 
@@ -38,7 +39,7 @@ function createHttp({ baseUrl, token, onTokenRejected }: ApiClientOptions): Axio
   http.interceptors.request.use(
     (config) => {
       const current = token();
-      if (current && config.url !== endpoints.signIn.path) config.headers.Authorization = BEARER + current;
+      if (current && config.url !== addresses.signIn.path) config.headers.Authorization = BEARER + current;
       return config;
     },
     null,
@@ -71,7 +72,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     { id = '', query, body }: Call<Name>,
     { idempotencyKey }: CallOptions = {},
   ): Promise<Answer<Name>> {
-    const { method, path, produces }: Endpoint = endpoints[name];
+    const { method, path, produces }: Address = addresses[name];
     // axios's own timeout does not always fire on Android.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { messagesIn } from '@/shared/messages';
 import { LANGUAGES, type Language } from '@/shared/messages/define';
 import { en } from './locales/en';
@@ -25,7 +24,7 @@ const deviceLanguage = (): Language =>
     .map((locale) => supported(locale.languageCode))
     .find(Boolean) ?? 'en';
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   resources: { en: { ...en, errors: messagesIn('en') }, es: { ...es, errors: messagesIn('es') } },
   lng: deviceLanguage(),
   fallbackLng: 'en',
@@ -37,6 +36,31 @@ void i18next.use(initReactI18next).init({
 
 export function currentLanguage(): Language {
   return supported(i18next.language) ?? 'en';
+}
+
+export function watchLanguage(onChange: () => void): () => void {
+  i18next.on('languageChanged', onChange);
+  return () => i18next.off('languageChanged', onChange);
+}
+
+type Translator = (key: string, values?: Record<string, unknown>) => string;
+
+const translators = new Map<string, Translator>();
+
+/** It remembers the texts that take no values, since a look-up costs more than drawing them. */
+export function translatorFor(language: Language, namespace: string): Translator {
+  const known = translators.get(`${language}/${namespace}`);
+  if (known) return known;
+  const translate = i18next.getFixedT(language, namespace as 'errors') as Translator;
+  const texts = new Map<string, string>();
+  const translator: Translator = (key, values) => {
+    if (values) return translate(key, values);
+    const text = texts.get(key) ?? translate(key);
+    texts.set(key, text);
+    return text;
+  };
+  translators.set(`${language}/${namespace}`, translator);
+  return translator;
 }
 
 /** Switches at once, and keeps the choice for the next launch. */

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Colleague } from '@/shared/contract/auth';
-import { memberKey, type SyncKind, type WorkingSetChanges } from '@/shared/contract/sync';
+import type { SyncKind, WorkingSetChanges } from '@/shared/contract/sync';
+import { memberKey } from '@/shared/sync/memberKey';
 import { unpackLoan } from '@/shared/sync/packedLoan';
 import { detailKey } from './cacheKeys';
 import type { Ports } from './ports';

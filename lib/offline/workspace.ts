@@ -48,7 +48,8 @@ export class Workspace {
       this.tabNews = this.tabNews.then(() => this.hear(message)).catch(() => undefined);
     });
     await Promise.all([this.cache.open(), this.outbox.reload()]);
-    await this.cache.load([MANIFEST_KEY]);
+    // With Home in memory, the first screen is drawn once.
+    await this.cache.load([MANIFEST_KEY, keyPrefixOf('getHome')]);
   }
 
   close(): void {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { termsOf } from '@/shared/applications/changes';
 import { progressAfter } from '@/shared/applications/lifeCycle';
 import { allowedActions, refusalOf } from '@/shared/applications/permissions';
-import { STEP_ACTIONS } from '@/shared/contract/applications';
+import { STEP_ACTIONS } from '@/shared/applications/vocabulary';
 import { conflict, invalid, notFound } from '@/shared/problem';
 import { nationalIdKey } from '@/shared/search';
 import { applicationRecord, customerRecord, documentRecord } from './records';

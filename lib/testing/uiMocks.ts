@@ -7,7 +7,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActu
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
-  isLoaded: () => true,
 }));
 
 // On Android the picker looks for its native module as soon as it is imported.

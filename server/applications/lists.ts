@@ -1,11 +1,12 @@
-import { and, eq, isNotNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Parsed } from '@/shared/contract';
-import type { Application, ApplicationFilter, ApplicationStatus } from '@/shared/contract/applications';
+import type { Application } from '@/shared/contract/applications';
+import type { ApplicationFilter, ApplicationStatus } from '@/shared/applications/vocabulary';
 import type { User } from '@/shared/contract/auth';
 import type { Page, PageQuery } from '@/shared/contract/fields';
 import type { Db } from '../db/database';
-import { readPage } from '../db/paging';
-import { prepared } from '../db/prepared';
+import { pagedList } from '../db/paging';
+import { preparedRows } from '../db/prepared';
 import { applications } from '../db/schema';
 import type { Scope } from '../http/route';
 import { applicationColumns } from './columns';
@@ -22,35 +23,43 @@ const STATUS_OF_FILTER: Record<ApplicationFilter, ApplicationStatus> = {
 /** Written into the statement, since a prepared one can use a partial index only for a constant. */
 export const hasStatus = (status: ApplicationStatus): SQL => eq(applications.status, status).inlineParams();
 
+const readApplications = pagedList(source, (shape: { filter?: ApplicationFilter; isOfCustomer: boolean }) => {
+  const mine = eq(applications.owner_id, sql.placeholder('userId'));
+  const whose = shape.isOfCustomer
+    ? and(eq(applications.customer_id, sql.placeholder('customer_id')), or(mine, isNotNull(applications.submitted_at)))
+    : mine;
+  const where = and(whose, shape.filter && hasStatus(STATUS_OF_FILTER[shape.filter]));
+  return [{ where, keys: [applications.updated_at, applications.id], descending: true }];
+});
+
 export function listApplications(
   { db, user }: Scope,
   query: Parsed<'listApplications', 'query'>,
 ): Promise<Page<Application>> {
-  const mine = eq(applications.owner_id, user.id);
-  const whose = query.customer_id
-    ? and(eq(applications.customer_id, query.customer_id), or(mine, isNotNull(applications.submitted_at)))
-    : mine;
-  const where = and(whose, query.filter && hasStatus(STATUS_OF_FILTER[query.filter]));
-  return readPage(db, query, source, [{ where, keys: [applications.updated_at, applications.id], descending: true }]);
+  const { filter, customer_id } = query;
+  return readApplications(db, query, { filter, isOfCustomer: Boolean(customer_id) }, { userId: user.id, customer_id });
 }
 
-/** `refusalOf('approve')` as a condition, for the queue and its counter. A test holds the two together. */
-export function awaitsApprover(userId: string | Placeholder, limit: string | Placeholder): SQL {
+/** `refusalOf('approve')` as a condition, with a user's fields as its placeholders. A test holds the two together. */
+export function awaitsApprover(): SQL {
   const { amount, owner_ids, round_approver_ids } = applications;
+  const [userId, limit] = [sql.placeholder('id'), sql.placeholder('approval_limit')];
   return sql`${hasStatus('submitted')} and ${amount} <= ${limit} and ${userId}::uuid <> all(${owner_ids}) and ${userId}::uuid <> all(${round_approver_ids})`;
 }
 
 const queueOrder = [applications.submitted_at, applications.id];
 
+const readQueue = pagedList(source, () => [{ where: awaitsApprover(), keys: queueOrder }]);
+
 export function listApprovalQueue({ db, user }: Scope, query: PageQuery): Promise<Page<Application>> {
-  return readPage(db, query, source, [{ where: awaitsApprover(user.id, user.approval_limit), keys: queueOrder }]);
+  return readQueue(db, query, null, user);
 }
 
-const findQueueHead = prepared('queue_head', (db) =>
+const findQueueHead = preparedRows('queue_head', (db) =>
   db
     .select(applicationColumns)
     .from(applications)
-    .where(awaitsApprover(sql.placeholder('id'), sql.placeholder('approval_limit')))
+    .where(awaitsApprover())
     .orderBy(...queueOrder)
     .limit(sql.placeholder('length')),
 );

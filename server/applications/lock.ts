@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { refusalOf } from '@/shared/applications/permissions';
-import type { ApplicationAction } from '@/shared/contract/applications';
+import type { ApplicationAction } from '@/shared/applications/vocabulary';
 import { conflict } from '@/shared/problem';
 import { prepared } from '../db/prepared';
 import { applications } from '../db/schema';

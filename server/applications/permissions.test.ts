@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { APPLICATION_ACTIONS, APPLICATION_STATUSES } from '@/shared/contract/applications';
+import { APPLICATION_ACTIONS, APPLICATION_STATUSES } from '@/shared/applications/vocabulary';
 import { startTestServer } from '../testing';
 
 let server;

@@ -1,5 +1,5 @@
-import { STEP_ACTIONS } from '@/shared/contract/applications';
-import { pageOfParts } from '../db/paging';
+import { STEP_ACTIONS } from '@/shared/applications/vocabulary';
+import { pageOfParts } from '../db/pageOfParts';
 import { route, type Route } from '../http/route';
 import { loadApplication } from './detail';
 import { createDraft, updateDraft } from './drafts';

@@ -4,7 +4,8 @@ import { disbursementWindow, needsComment, progressAfter } from '@/shared/applic
 import { isDecision } from '@/shared/applications/permissions';
 import { loanTermsOf, termsErrors } from '@/shared/applications/validation';
 import type { Parsed } from '@/shared/contract';
-import type { ApplicationDetail, StepAction, Terms } from '@/shared/contract/applications';
+import type { ApplicationDetail, Terms } from '@/shared/contract/applications';
+import type { StepAction } from '@/shared/applications/vocabulary';
 import type { Day } from '@/shared/days';
 import { conflict, invalid } from '@/shared/problem';
 import type { Db } from '../db/database';

@@ -7,22 +7,22 @@ import { searchTermsOf } from '@/shared/search';
 import type { Db } from '../db/database';
 import { violatedConstraint } from '../db/errors';
 import { nextNumber } from '../db/numbers';
-import { readPage } from '../db/paging';
+import { pagedList } from '../db/paging';
 import { customers } from '../db/schema';
-import { searchSegments } from '../db/search';
+import { searchSegments, searchValues } from '../db/search';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
 import { customerColumns, customerKeys } from './columns';
 
+const readCustomers = pagedList({ table: customers, columns: customerColumns }, (wordCount: number) =>
+  wordCount > 0
+    ? searchSegments(customers, wordCount)
+    : [{ where: undefined, keys: [customers.search_name, customers.id] }],
+);
+
 export function listCustomers(db: Db, query: Parsed<'listCustomers', 'query'>): Promise<Page<Customer>> {
   const terms = searchTermsOf(query.q ?? '');
-  const byName = { where: undefined, keys: [customers.search_name, customers.id] };
-  return readPage(
-    db,
-    query,
-    { table: customers, columns: customerColumns },
-    terms ? searchSegments(customers, terms) : [byName],
-  );
+  return readCustomers(db, query, terms?.words.length ?? 0, terms ? searchValues(terms) : {});
 }
 
 // The unique index decides, since a look beforehand would let two simultaneous saves through.

@@ -1,35 +1,35 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable, SelectedFields } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import { z } from 'zod';
-import type { Page, PageQuery } from '@/shared/contract/fields';
-import { invalid } from '@/shared/problem';
+import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@/shared/contract/fields';
 import type { Db } from './database';
 import { isDataException } from './errors';
+import { cursorProblem, decodeCursor, encodeCursor } from './pageCursor';
+import { preparedRows, type RowsQuery } from './prepared';
 
 /** A stretch of a list that one index can give in order. A list is one or more of these, which must not overlap. */
 export interface Segment {
+  /** What differs between requests of one shape stands in it as a placeholder. */
   where: SQL | undefined;
   /** Together unique, and never null. */
   keys: AnyPgColumn[];
   descending?: boolean;
+  /** Its best plan depends on the values. Such segments come last, and are read only if the others leave room. */
+  isPlannedAnew?: boolean;
 }
 
-type PagedTable = PgTable & { id: AnyPgColumn };
-
-/** The segment's place in the list, then the keys of the last row that was sent. */
-const cursorSchema = z.tuple([z.int().min(0)], z.string());
-type Cursor = z.infer<typeof cursorSchema>;
-
-const cursorProblem = (): Error => invalid({ cursor: 'cursor_invalid' });
-
-function decodeCursor(text: string): Cursor {
-  try {
-    return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
-  } catch {
-    throw cursorProblem();
-  }
+interface Source<Columns> {
+  table: PgTable & { id: AnyPgColumn };
+  columns: Columns;
 }
+
+type Branch = Segment & { index: number; after: string[] };
+type Row = { id: string; page_cursor: string };
+type Statement = (db: Db) => RowsQuery<Row>;
+
+/** Of each list. Rarer shapes are built and planned for each request. */
+const MAX_KEPT_SHAPES = 100;
+let namesGiven = 0;
 
 const listOf = (parts: unknown[]): SQL =>
   sql.join(
@@ -37,8 +37,11 @@ const listOf = (parts: unknown[]): SQL =>
     sql`, `,
   );
 
-function selectIds(table: PagedTable, segment: Segment, index: number, after: string[], count: number): SQL {
-  const { where, keys, descending } = segment;
+function selectIds(
+  table: Source<unknown>['table'],
+  { where, keys, descending, index, after }: Branch,
+  count: SQL,
+): SQL {
   const order = listOf(keys.map((key) => (descending ? desc(key) : key)));
   const rest =
     after.length > 0 ? sql`(${listOf(keys)}) ${sql.raw(descending ? '<' : '>')} (${listOf(after)})` : undefined;
@@ -50,45 +53,92 @@ function selectIds(table: PagedTable, segment: Segment, index: number, after: st
           order by ${order} limit ${count}) ${table})`;
 }
 
-/** Keyset paging: a page costs the same however deep it lies, and rows that come or go do not shift it. */
-export async function readPage<Columns extends SelectedFields>(
-  db: Db,
-  { cursor, limit }: PageQuery,
-  { table, columns }: { table: PagedTable; columns: Columns },
-  segments: readonly Segment[],
-): Promise<Page<SelectResultFields<Columns>>> {
-  const [start, ...after] = cursor ? decodeCursor(cursor) : [0];
-  if (cursor && segments[start]?.keys.length !== after.length) throw cursorProblem();
-
+function statementOf(
+  { table, columns }: Source<SelectedFields>,
+  name: string,
+  branches: Branch[],
+  count: SQL,
+): Statement[] {
+  if (branches.length === 0) return [];
   // PostgreSQL runs the limited branches of a union in order, and never starts those that the page does not reach.
-  const branches = segments
-    .slice(start)
-    .map((segment, index) => selectIds(table, segment, start + index, index === 0 ? after : [], limit + 1));
-  const page = sql`(select * from (${sql.join(branches, sql` union all `)}) branches limit ${limit + 1}) page`;
+  const union = sql.join(
+    branches.map((branch) => selectIds(table, branch, count)),
+    sql` union all `,
+  );
   const selection: SelectedFields = { ...columns, page_cursor: sql`page_cursor` };
-  const rows = await db
-    .select(selection)
-    .from(table)
-    .innerJoin(page, eq(table.id, sql`page_id`))
-    .orderBy(sql`page_segment, page_place`)
-    .catch((error: unknown) => {
-      throw cursor && isDataException(error) ? cursorProblem() : error;
-    });
-
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map(({ page_cursor, ...item }) => item as SelectResultFields<Columns>),
-    next_cursor: last ? Buffer.from(String(last.page_cursor)).toString('base64url') : null,
-  };
+  const statement = preparedRows(name, (db) =>
+    db
+      .select(selection)
+      .from(table)
+      .innerJoin(sql`(select * from (${union}) branches limit ${count}) page`, eq(table.id, sql`page_id`))
+      .orderBy(sql`page_segment, page_place`),
+  );
+  return [statement as Statement];
 }
 
-/** Pages a short list that is already in memory, such as the parts of one record. */
-export function pageOfParts<Part extends { id: string }>(
-  parts: readonly Part[],
+function statementsOf(
+  source: Source<SelectedFields>,
+  name: string,
+  segments: Segment[],
   { cursor, limit }: PageQuery,
-): Page<Part> {
-  const start = cursor ? parts.findIndex(({ id }) => id === cursor) + 1 : 0;
-  if (cursor && start === 0) throw cursorProblem();
-  const items = parts.slice(start, start + limit);
-  return { items, next_cursor: start + limit < parts.length ? (items.at(-1)?.id ?? null) : null };
+): Statement[] {
+  const [start, ...after] = cursor ? decodeCursor(cursor) : [0];
+  if (cursor && segments[start]?.keys.length !== after.length) throw cursorProblem();
+  const branches = segments
+    .map((segment, index) => ({ ...segment, index, after: index === start ? after : [] }))
+    .slice(start);
+  const [steady, anew] = [
+    branches.filter((branch) => !branch.isPlannedAnew),
+    branches.filter((branch) => branch.isPlannedAnew),
+  ];
+  return [
+    // PostgreSQL keeps a plan only if it knows how few rows are wanted.
+    ...statementOf(source, name, steady, sql.raw(String(limit + 1))),
+    ...statementOf(source, '', anew, sql`${sql.placeholder('page_room')}`),
+  ];
+}
+
+/** `shape` is all that the segments depend on, and `values` fills their placeholders. */
+export type PagedList<Shape, Item> = (db: Db, page: PageQuery, shape: Shape, values?: object) => Promise<Page<Item>>;
+
+/**
+ * Keyset paging: a page costs the same however deep it lies, and rows that come or go do not shift it.
+ * The first page of each shape is built and planned once.
+ */
+export function pagedList<Shape, Columns extends SelectedFields>(
+  source: Source<Columns>,
+  segmentsOf: (shape: Shape) => Segment[],
+): PagedList<Shape, SelectResultFields<Columns>> {
+  const firstPages = new Map<string, Statement[]>();
+
+  function statementsFor(shape: Shape, page: PageQuery): Statement[] {
+    const key = JSON.stringify(shape);
+    const isKept =
+      !page.cursor && page.limit === DEFAULT_PAGE_SIZE && (firstPages.has(key) || firstPages.size < MAX_KEPT_SHAPES);
+    if (!isKept) return statementsOf(source, '', segmentsOf(shape), page);
+    const statements = firstPages.get(key) ?? statementsOf(source, `page_${++namesGiven}`, segmentsOf(shape), page);
+    firstPages.set(key, statements);
+    return statements;
+  }
+
+  return async (db, page, shape, values) => {
+    const rows: Row[] = [];
+    for (const statement of statementsFor(shape, page)) {
+      const page_room = page.limit + 1 - rows.length;
+      if (page_room === 0) break;
+      const more = await statement(db)
+        .execute({ ...values, page_room })
+        .catch((error: unknown) => {
+          throw page.cursor && isDataException(error) ? cursorProblem() : error;
+        });
+      rows.push(...more);
+    }
+    const last = rows.length > page.limit ? rows[page.limit - 1] : undefined;
+    // A row that changes between the two statements can come in both.
+    const byId = new Map(rows.slice(0, page.limit).map(({ page_cursor, ...item }) => [item.id, item]));
+    return {
+      items: [...byId.values()] as SelectResultFields<Columns>[],
+      next_cursor: last ? encodeCursor(last.page_cursor) : null,
+    };
+  };
 }

@@ -1,5 +1,5 @@
-import { sql, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { Column, is, sql, type Query as Statement, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn, PgPreparedQuery } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 
 /**
@@ -13,6 +13,38 @@ export function prepared<Query>(name: string, build: (db: Db) => { prepare(name:
     bySession.set(db._.session, query);
     return query;
   };
+}
+
+interface FlatSelect<Row> {
+  _: { selectedFields: object; result: Row[] };
+  toSQL(): Statement;
+}
+
+export type RowsQuery<Row> = PgPreparedQuery<{ execute: Row[]; all: unknown; values: unknown }>;
+
+/**
+ * `prepared` for a select of many rows, each of plain columns and expressions. Drizzle asks of every value what kind
+ * of field it belongs to, which takes longer than PostgreSQL's work. With an empty name it is planned for each call.
+ */
+export function preparedRows<Row>(name: string, build: (db: Db) => FlatSelect<Row>): (db: Db) => RowsQuery<Row> {
+  return prepared(name, (db) => {
+    const select = build(db);
+    const fields = Object.entries(select._.selectedFields).map(([key, field]) => ({
+      key,
+      column: is(field, Column) ? field : null,
+    }));
+    const rowOf = (values: unknown[]): Row => {
+      const row: Record<string, unknown> = {};
+      fields.forEach(({ key, column }, index) => {
+        const value = values[index];
+        row[key] = column && value !== null ? column.mapFromDriverValue(value) : value;
+      });
+      return row as Row;
+    };
+    const prepare = (): RowsQuery<Row> =>
+      db._.session.prepareQuery(select.toSQL(), undefined, name, true, (rows) => rows.map(rowOf));
+    return { prepare };
+  });
 }
 
 /** The subquery hides the list's length. Seeing it, PostgreSQL would plan the whole statement again for every call. */

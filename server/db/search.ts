@@ -14,23 +14,36 @@ interface SearchColumns {
 
 const LAST_CHARACTER = '\u{10FFFF}';
 
-const startsWith = (column: AnyPgColumn, prefix: string): SQL | undefined =>
-  and(gte(column, prefix), lt(column, prefix + LAST_CHARACTER));
+const startsWith = (column: AnyPgColumn, prefix: 'key' | 'phrase'): SQL | undefined =>
+  and(gte(column, sql.placeholder(prefix)), lt(column, sql.placeholder(`${prefix}_end`)));
 
-const contains = (column: AnyPgColumn, word: string): SQL => like(column, `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+/** Fills the placeholders of `searchSegments`. */
+export function searchValues({ key, phrase, words }: SearchTerms): Record<string, string> {
+  const patterns = words.map((word, index) => [`word_${index}`, `%${word.replace(/[\\%_]/g, '\\$&')}%`] as const);
+  return {
+    key,
+    key_end: key + LAST_CHARACTER,
+    phrase,
+    phrase_end: phrase + LAST_CHARACTER,
+    ...Object.fromEntries(patterns),
+  };
+}
 
 /** The ranks of `matchRank`, each as a stretch of an index, so that the first page never needs every match. */
-export function searchSegments(table: SearchColumns, terms: SearchTerms, filter?: SQL): Segment[] {
+export function searchSegments(table: SearchColumns, wordCount: number, filter?: SQL): Segment[] {
   const numbers = [table.number_key, ...(table.national_id_key ? [table.national_id_key] : [])];
   const ranks: Segment[] = [
-    { where: or(...numbers.map((column) => eq(column, terms.key))), keys: [table.number_key, table.id] },
-    ...numbers.map((column) => ({ where: startsWith(column, terms.key), keys: [column, table.id] })),
-    { where: startsWith(table.search_name, terms.phrase), keys: [table.search_name, table.id] },
+    { where: or(...numbers.map((column) => eq(column, sql.placeholder('key')))), keys: [table.number_key, table.id] },
+    ...numbers.map((column) => ({ where: startsWith(column, 'key'), keys: [column, table.id] })),
+    { where: startsWith(table.search_name, 'phrase'), keys: [table.search_name, table.id] },
     // Order of entry has nothing to do with names, so a common word fills the page early and a rare one uses trigrams.
     {
-      where: and(...terms.words.map((word) => contains(table.search_text, word))),
+      where: and(
+        ...Array.from({ length: wordCount }, (_, index) => like(table.search_text, sql.placeholder(`word_${index}`))),
+      ),
       keys: [table.entry],
       descending: true,
+      isPlannedAnew: true,
     },
   ];
   return ranks.map((rank, index) => ({

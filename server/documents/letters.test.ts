@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { APPLICATION_STATUSES } from '@/shared/contract/applications';
+import { APPLICATION_STATUSES } from '@/shared/applications/vocabulary';
 import { startTestServer, type TestServer } from '../testing';
 import { fileOf, pdfOf, readPdf } from './testing/pdf';
 

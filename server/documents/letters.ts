@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { ApplicationDocumentKind, DocumentRecord, DocumentRequest } from '@/shared/contract/documents';
+import type { DocumentRecord, DocumentRequest } from '@/shared/contract/documents';
+import type { ApplicationDocumentKind } from '@/shared/documents/vocabulary';
 import { memorandumContent } from '@/shared/documents/memorandum';
 import { noticeLetterContent, stageOf } from '@/shared/documents/noticeLetter';
 import { offerLetterContent } from '@/shared/documents/offerLetter';

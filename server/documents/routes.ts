@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm';
 import type { DocumentRecord } from '@/shared/contract/documents';
 import { fileNameOf, mayGenerate, mayOpen } from '@/shared/documents/rules';
 import { conflict, forbidden } from '@/shared/problem';
 import { loadApplication } from '../applications/detail';
-import { documents } from '../db/schema';
 import { FileReply, route, type Route, type Scope } from '../http/route';
 import { findAction } from '../recovery/records';
 import { wakeDocumentJobs } from './jobs';
@@ -19,7 +17,7 @@ async function readableDocument({ db, user }: Scope, id: string): Promise<Docume
 export const documentRoutes: Route[] = [
   route('listApplicationDocuments', async (request) => {
     const { id } = await loadApplication(request, request.id);
-    return pageOfDocuments(request.db, request.query, eq(documents.application_id, id));
+    return pageOfDocuments(request.db, request.query, 'application', id);
   }),
 
   route('createApplicationDocument', (request) => {
@@ -29,7 +27,7 @@ export const documentRoutes: Route[] = [
 
   route('listNoticeLetters', async ({ db, id, query }) => {
     await findAction(db, id);
-    return pageOfDocuments(db, query, eq(documents.recovery_action_id, id));
+    return pageOfDocuments(db, query, 'recoveryAction', id);
   }),
 
   route('createNoticeLetter', (request) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { DocumentFailure, DocumentKind, DocumentRecord, DocumentRequest } from '@/shared/contract/documents';
+import type { DocumentFailure, DocumentRecord, DocumentRequest } from '@/shared/contract/documents';
+import type { DocumentKind } from '@/shared/documents/vocabulary';
 import type { Page, PageQuery } from '@/shared/contract/fields';
 import type { DocumentContent } from '@/shared/documents/content';
 import type { Issue } from '@/shared/documents/formats';
@@ -8,9 +9,10 @@ import { referenceOf } from '@/shared/documents/rules';
 import { englishMessage } from '@/shared/messages';
 import { conflict } from '@/shared/problem';
 import type { Db } from '../db/database';
-import { readPage } from '../db/paging';
+import { pagedList } from '../db/paging';
 import { prepared } from '../db/prepared';
 import { documentFiles, documents } from '../db/schema';
+import { isOneOf } from '../db/schema/columns';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
 import { nameOf } from '../users/storage';
@@ -48,9 +50,25 @@ export async function listDocuments(
   return (await query(db).execute(owner)).map(recordOf);
 }
 
-export async function pageOfDocuments(db: Db, query: PageQuery, where: SQL): Promise<Page<DocumentRecord>> {
-  const newestFirst = { where, keys: [documents.entry], descending: true };
-  const page = await readPage(db, query, { table: documents, columns }, [newestFirst]);
+const LISTS = {
+  application: eq(documents.application_id, sql.placeholder('id')),
+  recoveryAction: eq(documents.recovery_action_id, sql.placeholder('id')),
+  tatReports: isOneOf(documents.kind, ['tat_report']),
+};
+type List = keyof typeof LISTS;
+
+const readDocuments = pagedList({ table: documents, columns }, (list: List) => [
+  { where: LISTS[list], keys: [documents.entry], descending: true },
+]);
+
+/** Newest first. `id` is that of the application or the action. */
+export async function pageOfDocuments(
+  db: Db,
+  query: PageQuery,
+  list: List,
+  id?: string,
+): Promise<Page<DocumentRecord>> {
+  const page = await readDocuments(db, query, list, { id });
   return { ...page, items: page.items.map(recordOf) };
 }
 

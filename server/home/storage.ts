@@ -1,10 +1,11 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
-import type { ApplicationStatus } from '@/shared/contract/applications';
-import { NEEDS_YOU_LENGTH, type Home } from '@/shared/contract/home';
+import type { ApplicationStatus } from '@/shared/applications/vocabulary';
+import type { Home } from '@/shared/contract/home';
+import { NEEDS_YOU_LENGTH } from '@/shared/applications/vocabulary';
 import { applicationColumns } from '../applications/columns';
 import { awaitsApprover, hasStatus, queueHead } from '../applications/lists';
-import { prepared } from '../db/prepared';
+import { prepared, preparedRows } from '../db/prepared';
 import { applications, customers, installation } from '../db/schema';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
@@ -23,15 +24,13 @@ const readCounters = prepared('home_counters', (db) =>
       my_returned: countOf(mine('returned')),
       my_submitted: countOf(mine('submitted')),
       my_approved: countOf(mine('approved')),
-      awaiting_my_approval: countOf(
-        and(sql`${sql.placeholder('role')} = 'approver'`, awaitsApprover(userId, sql.placeholder('approval_limit'))),
-      ),
+      awaiting_my_approval: countOf(and(sql`${sql.placeholder('role')} = 'approver'`, awaitsApprover())),
       has_customers: sql<boolean>`exists (select from ${customers})`,
     })
     .from(installation),
 );
 
-const readOwnWork = prepared('home_own_work', (db) => {
+const readOwnWork = preparedRows('home_own_work', (db) => {
   const latest = (status: ApplicationStatus) =>
     db
       .select(applicationColumns)

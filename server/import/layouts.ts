@@ -3,7 +3,8 @@ import { isValidAmount, isValidRate, isValidTerm } from '@/shared/applications/v
 import { signInSchema } from '@/shared/contract/auth';
 import { CUSTOMER_TYPES, customerFieldsSchema } from '@/shared/contract/customerRecord';
 import { moneyInput, positiveMoneyInput, rateInput, requiredText, wholeNumberInput } from '@/shared/contract/fields';
-import { LOAN_STATUSES, paymentReferenceInput } from '@/shared/contract/loans';
+import { paymentReferenceInput } from '@/shared/contract/loans';
+import { LOAN_STATUSES } from '@/shared/loans/vocabulary';
 import { englishMessage } from '@/shared/messages';
 import { fieldCodesOf } from '@/shared/problem';
 import { MAX_INSTALLMENTS, MAX_NUMBER_CHARACTERS } from './limits';

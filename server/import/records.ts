@@ -1,5 +1,5 @@
 import type { CustomerFields } from '@/shared/contract/customerRecord';
-import type { LoanStatus } from '@/shared/contract/loans';
+import type { LoanStatus } from '@/shared/loans/vocabulary';
 import type { Day } from '@/shared/days';
 import type { LoanTerms } from '@/shared/loans/schedule';
 import type { Money } from '@/shared/money';

@@ -1,4 +1,4 @@
-import { pageOfParts } from '../db/paging';
+import { pageOfParts } from '../db/pageOfParts';
 import { route, type Route } from '../http/route';
 import { loadLoan } from './detail';
 import { listLoans } from './list';

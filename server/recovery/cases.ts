@@ -3,7 +3,7 @@ import { union } from 'drizzle-orm/pg-core';
 import type { Day } from '@/shared/days';
 import { caseOf, type RecoveryCase } from '@/shared/recovery/cases';
 import type { Db } from '../db/database';
-import { prepared } from '../db/prepared';
+import { preparedRows } from '../db/prepared';
 import { customers, loans, payments, promises, recoveryActions } from '../db/schema';
 import type { Scope } from '../http/route';
 import { arrearsOn, loanColumns } from '../loans/columns';
@@ -21,7 +21,7 @@ export const isOverdueToday: SQL | undefined = and(
   lt(loans.next_due_on, sql.placeholder('today')),
 );
 
-const loansOfOfficer = prepared('case_loans', (db) =>
+const loansOfOfficer = preparedRows('case_loans', (db) =>
   union(
     db
       .select(stampColumns)
@@ -40,7 +40,7 @@ export function caseLoans(db: Db, officerId: string, today: Day): Promise<LoanSt
   return loansOfOfficer(db).execute({ userId: officerId, today });
 }
 
-const readLoans = prepared('case_sources', (db) =>
+const readLoans = preparedRows('case_sources', (db) =>
   db
     .select({ ...loanColumns, arrears: arrearsOn(sql.placeholder('today')), phone: customers.phone })
     .from(loans)
@@ -48,7 +48,7 @@ const readLoans = prepared('case_sources', (db) =>
     .where(isAmongLoans(loans.id)),
 );
 
-const readActions = prepared('case_actions', (db) => {
+const readActions = preparedRows('case_actions', (db) => {
   const { id, loan_id, type, status, planned_on, assignee_id, version, result, outcome, executed_at } = recoveryActions;
   return db
     .select({ id, loan_id, type, status, planned_on, assignee_id, version, result, outcome, executed_at })
@@ -57,7 +57,7 @@ const readActions = prepared('case_actions', (db) => {
     .orderBy(recoveryActions.entry);
 });
 
-const readPaymentsSincePromises = prepared('case_payments', (db) => {
+const readPaymentsSincePromises = preparedRows('case_payments', (db) => {
   const { id, loan_id, amount, paid_on, recorded_at, reversed_at } = payments;
   const earlierPromise = db
     .select({ id: promises.id })

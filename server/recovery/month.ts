@@ -4,7 +4,7 @@ import type { RecoveryMonth } from '@/shared/contract/recoveryRecords';
 import type { Money } from '@/shared/money';
 import { monthOf, monthStartOf } from '@/shared/recovery/month';
 import { CONTACT_TYPES } from '@/shared/recovery/vocabulary';
-import { prepared } from '../db/prepared';
+import { prepared, preparedRows } from '../db/prepared';
 import { loans, payments, promises, recoveryActions } from '../db/schema';
 import { isOneOf } from '../db/schema/columns';
 import { found } from '../http/found';
@@ -13,7 +13,7 @@ import { isOverdueToday, loadCases, stampColumns, userId } from './cases';
 
 const since = sql.placeholder('since');
 
-const loansOfMonth = prepared('month_loans', (db) =>
+const loansOfMonth = preparedRows('month_loans', (db) =>
   union(
     db
       .select(stampColumns)

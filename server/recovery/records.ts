@@ -4,7 +4,7 @@ import type { LoanEvent, PromiseToPay, RecoveryAction } from '@/shared/contract/
 import type { Day } from '@/shared/days';
 import { judgePromises, type LedgerPayment } from '@/shared/recovery/promises';
 import type { Db } from '../db/database';
-import { isAmongIds, prepared } from '../db/prepared';
+import { isAmongIds, prepared, preparedRows } from '../db/prepared';
 import { loanEvents, promises, recoveryActions } from '../db/schema';
 import { found } from '../http/found';
 import { nameOf } from '../users/storage';
@@ -31,7 +31,7 @@ const eventColumns = {
 
 export const isAmongLoans = (column: AnyPgColumn): SQL => isAmongIds(column, 'loanIds');
 
-const actionsOfLoans = prepared('actions_of_loans', (db) =>
+const actionsOfLoans = preparedRows('actions_of_loans', (db) =>
   db
     .select(actionColumns)
     .from(recoveryActions)
@@ -39,11 +39,11 @@ const actionsOfLoans = prepared('actions_of_loans', (db) =>
     .orderBy(recoveryActions.entry),
 );
 
-const promisesOfLoans = prepared('promises_of_loans', (db) =>
+const promisesOfLoans = preparedRows('promises_of_loans', (db) =>
   db.select(promiseColumns).from(promises).where(isAmongLoans(promises.loan_id)).orderBy(promises.entry),
 );
 
-const eventsOfLoans = prepared('events_of_loans', (db) =>
+const eventsOfLoans = preparedRows('events_of_loans', (db) =>
   db.select(eventColumns).from(loanEvents).where(isAmongLoans(loanEvents.loan_id)).orderBy(loanEvents.entry),
 );
 

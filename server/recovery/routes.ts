@@ -3,7 +3,7 @@ import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { assignLoan } from '@/shared/recovery/assignment';
 import type { Applied, WriteContext } from '@/shared/recovery/recoveryLoan';
 import { addAction, cancelAction, editAction, executeAction } from '@/shared/recovery/writes';
-import { pageOfParts } from '../db/paging';
+import { pageOfParts } from '../db/pageOfParts';
 import { route, type Route, type Scope } from '../http/route';
 import { loadLoan } from '../loans/detail';
 import { findAction } from './records';

@@ -4,7 +4,7 @@ import { isDay } from '@/shared/days';
 import { invalid } from '@/shared/problem';
 import { COUNT_CAP } from '@/shared/recovery/vocabulary';
 import { positionOf, worklistOf } from '@/shared/recovery/worklist';
-import { prepared } from '../db/prepared';
+import { prepared, preparedRows } from '../db/prepared';
 import { loans } from '../db/schema';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
@@ -26,7 +26,7 @@ const countUnassigned = prepared('count_unassigned', (db) =>
   ),
 );
 
-const readUnassigned = prepared('unassigned_loans', (db) => {
+const readUnassigned = preparedRows('unassigned_loans', (db) => {
   const isAfter = sql`(${loans.next_due_on}, ${loans.id}) > (${sql.placeholder('rank')}::date, ${sql.placeholder('id')}::uuid)`;
   return db
     .select(stampColumns)

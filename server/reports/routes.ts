@@ -1,6 +1,4 @@
 import { tatReportContent } from '@/shared/documents/tatReport';
-import { documents } from '../db/schema';
-import { isOneOf } from '../db/schema/columns';
 import { wakeDocumentJobs } from '../documents/jobs';
 import { addDocument, pageOfDocuments } from '../documents/storage';
 import { route, type Route } from '../http/route';
@@ -10,7 +8,7 @@ import { uploadedPdf } from './uploadedPdf';
 export const reportRoutes: Route[] = [
   route('getTatReport', (request) => readTatReport(request, request.query)),
 
-  route('listTatExports', ({ db, query }) => pageOfDocuments(db, query, isOneOf(documents.kind, ['tat_report']))),
+  route('listTatExports', ({ db, query }) => pageOfDocuments(db, query, 'tatReports')),
 
   route('createTatExport', async (request) => {
     const { body } = request;

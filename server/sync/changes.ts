@@ -1,7 +1,8 @@
 import { and, eq, not } from 'drizzle-orm';
 import type { Colleague } from '@/shared/contract/auth';
 import { MAX_PAGE_SIZE } from '@/shared/contract/fields';
-import { memberKey, type SyncKind, type SyncRecord, type WorkingSetChanges } from '@/shared/contract/sync';
+import type { SyncKind, SyncRecord, WorkingSetChanges } from '@/shared/contract/sync';
+import { memberKey } from '@/shared/sync/memberKey';
 import { packLoan } from '@/shared/sync/packedLoan';
 import { loadApplicationDetails } from '../applications/detail';
 import { loadCustomerDetails } from '../customers/detail';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Call } from '@/shared/contract';
-import type { ApplicationStatus } from '@/shared/contract/applications';
+import type { ApplicationStatus } from '@/shared/applications/vocabulary';
 import { addDays, addMonths } from '@/shared/days';
 import type { TestClock, TestUser } from './index';
 

@@ -1,13 +1,14 @@
 import { and, eq, not } from 'drizzle-orm';
-import { readPage } from '../db/paging';
+import type { Role } from '@/shared/contract/endpoint';
+import { pagedList } from '../db/paging';
 import { users } from '../db/schema';
 import { route, type Route } from '../http/route';
 import { colleagueColumns } from './storage';
 
+const readColleagues = pagedList({ table: users, columns: colleagueColumns }, ({ role }: { role?: Role }) => [
+  { where: and(not(users.disabled), role && eq(users.role, role)), keys: [users.full_name, users.id] },
+]);
+
 export const userRoutes: Route[] = [
-  route('listUsers', ({ db, query }) =>
-    readPage(db, query, { table: users, columns: colleagueColumns }, [
-      { where: and(not(users.disabled), query.role && eq(users.role, query.role)), keys: [users.full_name, users.id] },
-    ]),
-  ),
+  route('listUsers', ({ db, query }) => readColleagues(db, query, { role: query.role })),
 ];

@@ -1,5 +1,6 @@
 import type { Calendar } from '../calendar';
-import type { ApplicationDetail, StepAction } from '../contract/applications';
+import type { ApplicationDetail } from '../contract/applications';
+import type { StepAction } from './vocabulary';
 import type { Day, Instant } from '../days';
 import { toCents, type Money } from '../money';
 

@@ -1,10 +1,5 @@
-import {
-  APPLICATION_ACTIONS,
-  type ApplicationAction,
-  type ApplicationDetail,
-  type ApplicationStatus,
-  type Step,
-} from '../contract/applications';
+import type { ApplicationDetail, Step } from '../contract/applications';
+import { APPLICATION_ACTIONS, type ApplicationAction, type ApplicationStatus } from './vocabulary';
 import type { User } from '../contract/auth';
 import { toCents, type Money } from '../money';
 import { conflict, forbidden, notFound, type Problem } from '../problem';

@@ -1,6 +1,19 @@
 import { z } from 'zod';
+import {
+  PRODUCTS,
+  COLLATERAL_TYPES,
+  APPLICATION_STATUSES,
+  STEP_ACTIONS,
+  APPLICATION_ACTIONS,
+  APPLICATION_FILTERS,
+  MAX_COLLATERAL_ITEMS,
+  MAX_DRAFT_PURPOSE_LENGTH,
+  MAX_COLLATERAL_DESCRIPTION_LENGTH,
+  MAX_COMMENT_LENGTH,
+} from '../applications/vocabulary';
 import { customerSchema } from './customerRecord';
 import { documentSchema } from './documents';
+import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import {
   daySchema,
@@ -16,33 +29,6 @@ import {
   versionInput,
   wholeNumberInput,
 } from './fields';
-
-export const PRODUCTS = ['term_loan', 'overdraft', 'mortgage'] as const;
-export const COLLATERAL_TYPES = ['property', 'vehicle', 'deposit', 'guarantee'] as const;
-export const APPLICATION_STATUSES = [
-  'draft',
-  'submitted',
-  'returned',
-  'approved',
-  'rejected',
-  'withdrawn',
-  'disbursed',
-] as const;
-export const STEP_ACTIONS = ['submit', 'approve', 'reject', 'return', 'withdraw', 'disburse'] as const;
-export const APPLICATION_ACTIONS = ['edit', ...STEP_ACTIONS] as const;
-export const APPLICATION_FILTERS = ['drafts', 'returned', 'submitted', 'approved'] as const;
-
-export type Product = (typeof PRODUCTS)[number];
-export type CollateralType = (typeof COLLATERAL_TYPES)[number];
-export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
-export type StepAction = (typeof STEP_ACTIONS)[number];
-export type ApplicationAction = (typeof APPLICATION_ACTIONS)[number];
-export type ApplicationFilter = (typeof APPLICATION_FILTERS)[number];
-
-export const MAX_COLLATERAL_ITEMS = 50;
-export const MAX_DRAFT_PURPOSE_LENGTH = 5000;
-export const MAX_COLLATERAL_DESCRIPTION_LENGTH = 500;
-export const MAX_COMMENT_LENGTH = 2000;
 
 const collateralItemSchema = z.object({
   id: idSchema,
@@ -151,91 +137,63 @@ export const stepInputSchema = z.object({
   comment: text(MAX_COMMENT_LENGTH).nullish(),
 });
 
-const step = { method: 'POST', body: stepInputSchema, reply: applicationDetailSchema } as const;
-const ownersStep = { ...step, access: 'staff' } as const;
-const approversStep = { ...step, access: ['approver'] } as const;
+const step = { body: stepInputSchema, reply: applicationDetailSchema } as const;
 
 export const applicationEndpoints = {
-  listApplications: defineEndpoint({
-    method: 'GET',
-    path: '/applications',
+  listApplications: defineEndpoint(addresses.listApplications, {
     summary: 'The caller’s own applications, or a customer’s, last changed first',
-    access: 'staff',
     query: pageQuerySchema.extend({ filter: z.enum(APPLICATION_FILTERS).optional(), customer_id: idSchema.optional() }),
     reply: pageSchema(applicationSchema),
   }),
-  listApprovalQueue: defineEndpoint({
-    method: 'GET',
-    path: '/approvals/queue',
+  listApprovalQueue: defineEndpoint(addresses.listApprovalQueue, {
     summary: 'Applications that the caller may decide, oldest first',
-    access: ['approver'],
     query: pageQuerySchema,
     reply: pageSchema(applicationSchema),
   }),
-  createApplication: defineEndpoint({
-    method: 'POST',
-    path: '/applications',
+  createApplication: defineEndpoint(addresses.createApplication, {
     summary: 'Start a draft',
-    access: ['officer'],
     body: draftFieldsSchema.extend({ id: idSchema.optional(), customer_id: idSchema }),
     reply: applicationDetailSchema,
     status: 201,
   }),
-  getApplication: defineEndpoint({
-    method: 'GET',
-    path: '/applications/:id',
+  getApplication: defineEndpoint(addresses.getApplication, {
     summary: 'An application with all that a decision needs',
-    access: 'staff',
     reply: applicationDetailSchema,
   }),
-  updateApplication: defineEndpoint({
-    method: 'PUT',
-    path: '/applications/:id',
+  updateApplication: defineEndpoint(addresses.updateApplication, {
     summary: 'Edit a draft or returned application (owner)',
-    access: 'staff',
     body: draftFieldsSchema.extend({ version: versionInput }),
     reply: applicationDetailSchema,
   }),
-  listSteps: defineEndpoint({
-    method: 'GET',
-    path: '/applications/:id/steps',
+  listSteps: defineEndpoint(addresses.listSteps, {
     summary: 'The timeline, oldest first',
-    access: 'staff',
     query: pageQuerySchema,
     reply: pageSchema(stepSchema),
   }),
-  listCollateral: defineEndpoint({
-    method: 'GET',
-    path: '/applications/:id/collateral',
+  listCollateral: defineEndpoint(addresses.listCollateral, {
     summary: 'The collateral',
-    access: 'staff',
     query: pageQuerySchema,
     reply: pageSchema(collateralSchema),
   }),
-  submitApplication: defineEndpoint({ ...ownersStep, path: '/applications/:id/submit', summary: 'Submit (owner)' }),
-  approveApplication: defineEndpoint({
-    ...approversStep,
-    path: '/applications/:id/approve',
+  submitApplication: defineEndpoint(addresses.submitApplication, { ...step, summary: 'Submit (owner)' }),
+  approveApplication: defineEndpoint(addresses.approveApplication, {
+    ...step,
     summary: 'Approve a level',
   }),
-  rejectApplication: defineEndpoint({
-    ...approversStep,
-    path: '/applications/:id/reject',
+  rejectApplication: defineEndpoint(addresses.rejectApplication, {
+    ...step,
     summary: 'Reject, with a comment',
   }),
-  returnApplication: defineEndpoint({
-    ...approversStep,
-    path: '/applications/:id/return',
+  returnApplication: defineEndpoint(addresses.returnApplication, {
+    ...step,
     summary: 'Return, with a comment',
   }),
-  withdrawApplication: defineEndpoint({
-    ...ownersStep,
-    path: '/applications/:id/withdraw',
+  withdrawApplication: defineEndpoint(addresses.withdrawApplication, {
+    ...step,
     summary: 'Withdraw (owner)',
   }),
-  disburseApplication: defineEndpoint({
-    ...ownersStep,
-    path: '/applications/:id/disburse',
+  disburseApplication: defineEndpoint(addresses.disburseApplication, {
+    ...step,
     summary: 'Mark as disbursed and make the loan (owner)',
     body: stepInputSchema.extend({ disbursed_on: daySchema.nullish() }),
   }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addresses } from './addresses';
 import { defineEndpoint, ROLES } from './endpoint';
 import { idSchema, instantSchema, moneySchema, pageQuerySchema, pageSchema, requiredText } from './fields';
 
@@ -37,47 +38,29 @@ export const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 export const authEndpoints = {
-  getHealth: defineEndpoint({
-    method: 'GET',
-    path: '/health',
+  getHealth: defineEndpoint(addresses.getHealth, {
     summary: 'Check the server and its database',
-    access: 'public',
     reply: z.object({ status: z.literal('ok') }),
   }),
-  getOpenApi: defineEndpoint({
-    method: 'GET',
-    path: '/openapi.json',
+  getOpenApi: defineEndpoint(addresses.getOpenApi, {
     summary: 'This API as an OpenAPI document',
-    access: 'public',
     reply: z.unknown(),
   }),
-  signIn: defineEndpoint({
-    method: 'POST',
-    path: '/auth/sign-in',
+  signIn: defineEndpoint(addresses.signIn, {
     summary: 'Start an 8-hour session',
-    access: 'public',
     body: signInSchema,
     reply: sessionSchema,
   }),
-  signOut: defineEndpoint({
-    method: 'POST',
-    path: '/auth/sign-out',
+  signOut: defineEndpoint(addresses.signOut, {
     summary: 'Revoke the token',
-    access: 'staff',
     reply: z.object({}),
   }),
-  getMe: defineEndpoint({
-    method: 'GET',
-    path: '/me',
+  getMe: defineEndpoint(addresses.getMe, {
     summary: 'The caller, with the current role and limit',
-    access: 'staff',
     reply: userSchema.extend({ institution: institutionSchema }),
   }),
-  listUsers: defineEndpoint({
-    method: 'GET',
-    path: '/users',
+  listUsers: defineEndpoint(addresses.listUsers, {
     summary: 'Enabled accounts, by name',
-    access: 'staff',
     query: pageQuerySchema.extend({ role: z.enum(ROLES).optional() }),
     reply: pageSchema(colleagueSchema),
   }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { applicationSchema, collateralSchema } from './applications';
 import { customerFieldsSchema, customerSchema } from './customerRecord';
 import { documentSchema } from './documents';
+import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import { idSchema, moneySchema, pageSchema, searchQuerySchema, versionInput } from './fields';
 import { loanSchema, paymentSchema } from './loans';
@@ -25,35 +26,23 @@ export const customerDetailSchema = customerSchema.extend({
 export type CustomerDetail = z.infer<typeof customerDetailSchema>;
 
 export const customerEndpoints = {
-  listCustomers: defineEndpoint({
-    method: 'GET',
-    path: '/customers',
+  listCustomers: defineEndpoint(addresses.listCustomers, {
     summary: 'Search customers by name, national ID or number',
-    access: 'staff',
     query: searchQuerySchema,
     reply: pageSchema(customerSchema),
   }),
-  createCustomer: defineEndpoint({
-    method: 'POST',
-    path: '/customers',
+  createCustomer: defineEndpoint(addresses.createCustomer, {
     summary: 'Add a customer',
-    access: ['officer'],
     body: customerFieldsSchema.extend({ id: idSchema.optional() }),
     reply: customerSchema,
     status: 201,
   }),
-  getCustomer: defineEndpoint({
-    method: 'GET',
-    path: '/customers/:id',
+  getCustomer: defineEndpoint(addresses.getCustomer, {
     summary: 'Customer 360',
-    access: 'staff',
     reply: customerDetailSchema,
   }),
-  updateCustomer: defineEndpoint({
-    method: 'PUT',
-    path: '/customers/:id',
+  updateCustomer: defineEndpoint(addresses.updateCustomer, {
     summary: 'Edit a customer; a field that is left out keeps its value',
-    access: ['officer'],
     body: customerFieldsSchema.partial().extend({ version: versionInput }),
     reply: customerSchema,
   }),

@@ -1,15 +1,9 @@
 import { z } from 'zod';
+import { APPLICATION_DOCUMENT_KINDS, DOCUMENT_KINDS, DOCUMENT_STATUSES } from '../documents/vocabulary';
 import { LANGUAGES } from '../messages/define';
+import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import { daySchema, idSchema, instantSchema, pageQuerySchema, pageSchema } from './fields';
-
-export const APPLICATION_DOCUMENT_KINDS = ['memorandum', 'offer_letter'] as const;
-export const DOCUMENT_KINDS = [...APPLICATION_DOCUMENT_KINDS, 'demand_notice', 'tat_report'] as const;
-export const DOCUMENT_STATUSES = ['generating', 'ready', 'failed'] as const;
-
-export type ApplicationDocumentKind = (typeof APPLICATION_DOCUMENT_KINDS)[number];
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
-export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
 
 const failureSchema = z.object({
   code: z.enum(['document_font_missing', 'document_font_unreadable', 'document_not_drawn']),
@@ -46,57 +40,39 @@ export const documentRequestSchema = z.object({
 });
 export type DocumentRequest = z.output<typeof documentRequestSchema>;
 
-const list = { method: 'GET', access: 'staff', query: pageQuerySchema, reply: pageSchema(documentSchema) } as const;
+const list = { query: pageQuerySchema, reply: pageSchema(documentSchema) } as const;
 
 export const documentEndpoints = {
-  listApplicationDocuments: defineEndpoint({
+  listApplicationDocuments: defineEndpoint(addresses.listApplicationDocuments, {
     ...list,
-    path: '/applications/:id/documents',
     summary: 'An application’s documents, newest first',
   }),
-  createApplicationDocument: defineEndpoint({
-    method: 'POST',
-    path: '/applications/:id/documents',
+  createApplicationDocument: defineEndpoint(addresses.createApplicationDocument, {
     summary: 'Start a credit memorandum or an offer letter',
-    access: ['officer', 'approver'],
     body: documentRequestSchema.extend({ kind: z.enum(APPLICATION_DOCUMENT_KINDS) }),
     reply: documentSchema,
     status: 201,
   }),
-  listNoticeLetters: defineEndpoint({
+  listNoticeLetters: defineEndpoint(addresses.listNoticeLetters, {
     ...list,
-    path: '/recovery-actions/:id/documents',
     summary: 'A notice action’s letters, newest first',
   }),
-  createNoticeLetter: defineEndpoint({
-    method: 'POST',
-    path: '/recovery-actions/:id/documents',
+  createNoticeLetter: defineEndpoint(addresses.createNoticeLetter, {
     summary: 'Start the letter of a notice action',
-    access: ['recovery'],
     body: documentRequestSchema,
     reply: documentSchema,
     status: 201,
   }),
-  getDocument: defineEndpoint({
-    method: 'GET',
-    path: '/documents/:id',
+  getDocument: defineEndpoint(addresses.getDocument, {
     summary: 'A document; poll it until it is ready or failed',
-    access: 'staff',
     reply: documentSchema,
   }),
-  getDocumentFile: defineEndpoint({
-    method: 'GET',
-    path: '/documents/:id/file',
+  getDocumentFile: defineEndpoint(addresses.getDocumentFile, {
     summary: 'The PDF of a ready document',
-    access: 'staff',
     reply: z.unknown(),
-    produces: 'application/pdf',
   }),
-  retryDocument: defineEndpoint({
-    method: 'POST',
-    path: '/documents/:id/retry',
+  retryDocument: defineEndpoint(addresses.retryDocument, {
     summary: 'Draw a failed document again, with the data of its first request',
-    access: 'staff',
     reply: documentSchema,
   }),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNSTORABLE } from '../storableText';
 import { isDay } from '../days';
 import type { MessageCode } from '../messages';
 import { fromCents, toCents } from '../money';
@@ -42,14 +43,6 @@ export const daySchema = z
   .meta({ format: 'date' });
 
 // In requests.
-
-// Control characters but for tab and line ends, and halves of surrogate pairs.
-const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
-
-/** For text fields, so that nothing pasted into one is refused later. */
-export function storableText(typed: string): string {
-  return typed.replace(new RegExp(UNSTORABLE, 'gu'), ' ');
-}
 
 /** Text as typed, which may be empty. */
 export function untrimmedText(maxLength: number): z.ZodString {

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { applicationSchema } from './applications';
 import { userSchema } from './auth';
+import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import { recoveryMonthSchema } from './recoveryRecords';
-
-export const NEEDS_YOU_LENGTH = 5;
 
 export const homeSchema = z.object({
   /** With the role and limit as they are now. */
@@ -24,11 +23,8 @@ export const homeSchema = z.object({
 export type Home = z.infer<typeof homeSchema>;
 
 export const homeEndpoints = {
-  getHome: defineEndpoint({
-    method: 'GET',
-    path: '/home',
+  getHome: defineEndpoint(addresses.getHome, {
     summary: 'The caller’s counters and what needs them next',
-    access: 'staff',
     reply: homeSchema,
   }),
 };

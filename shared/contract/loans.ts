@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { LOAN_STATUSES, DPD_BANDS } from '../loans/vocabulary';
 import { collateralSchema } from './applications';
 import { customerSchema } from './customerRecord';
+import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import {
   daySchema,
@@ -15,12 +17,6 @@ import {
   text,
 } from './fields';
 import { loanEventSchema, promiseSchema, recoveryActionSchema } from './recoveryRecords';
-
-export const LOAN_STATUSES = ['active', 'closed', 'written_off'] as const;
-export const DPD_BANDS = ['0', '1-30', '31-60', '61-90', 'over-90'] as const;
-
-export type LoanStatus = (typeof LOAN_STATUSES)[number];
-export type DpdBand = (typeof DPD_BANDS)[number];
 
 export const loanSchema = z.object({
   id: idSchema,
@@ -115,43 +111,28 @@ export const paymentInputSchema = z.object({
 export type PaymentInput = z.output<typeof paymentInputSchema>;
 
 export const loanEndpoints = {
-  listLoans: defineEndpoint({
-    method: 'GET',
-    path: '/loans',
+  listLoans: defineEndpoint(addresses.listLoans, {
     summary: 'Search loans; without a query, the most overdue come first',
-    access: 'staff',
     query: loanQuerySchema,
     reply: pageSchema(loanSchema),
   }),
-  getLoan: defineEndpoint({
-    method: 'GET',
-    path: '/loans/:id',
+  getLoan: defineEndpoint(addresses.getLoan, {
     summary: 'A loan with its schedule, payments and recovery history',
-    access: 'staff',
     reply: loanDetailSchema,
   }),
-  listInstallments: defineEndpoint({
-    method: 'GET',
-    path: '/loans/:id/installments',
+  listInstallments: defineEndpoint(addresses.listInstallments, {
     summary: 'The schedule, oldest first',
-    access: 'staff',
     query: pageQuerySchema,
     reply: pageSchema(installmentSchema),
   }),
-  recordPayment: defineEndpoint({
-    method: 'POST',
-    path: '/loans/:id/payments',
+  recordPayment: defineEndpoint(addresses.recordPayment, {
     summary: 'Record money received, or a settlement in full',
-    access: ['officer'],
     body: paymentInputSchema,
     reply: paymentSchema,
     status: 201,
   }),
-  reversePayment: defineEndpoint({
-    method: 'POST',
-    path: '/payments/:id/reverse',
+  reversePayment: defineEndpoint(addresses.reversePayment, {
     summary: 'Reverse a payment',
-    access: ['officer'],
     body: z.object({ reason: requiredText(500) }),
     reply: paymentSchema,
   }),

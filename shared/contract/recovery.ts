@@ -9,6 +9,7 @@ import {
   WORK_LISTS,
   WORK_REASONS,
 } from '../recovery/vocabulary';
+import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import {
   daySchema,
@@ -132,67 +133,43 @@ export const worklistSchema = pageSchema(workItemSchema).extend({
 export type Worklist = z.infer<typeof worklistSchema>;
 
 export const recoveryEndpoints = {
-  getWorklist: defineEndpoint({
-    method: 'GET',
-    path: '/recovery/worklist',
+  getWorklist: defineEndpoint(addresses.getWorklist, {
     summary: 'One of the caller’s five lists of overdue loans, and the size of each',
-    access: ['recovery'],
     query: worklistQuerySchema,
     reply: worklistSchema,
   }),
-  assignLoan: defineEndpoint({
-    method: 'POST',
-    path: '/loans/:id/assign',
+  assignLoan: defineEndpoint(addresses.assignLoan, {
     summary: 'Take a loan or hand it over, with its planned actions',
-    access: ['recovery'],
     body: assignmentSchema,
     reply: loanDetailSchema,
   }),
-  listRecoveryActions: defineEndpoint({
-    method: 'GET',
-    path: '/loans/:id/recovery-actions',
+  listRecoveryActions: defineEndpoint(addresses.listRecoveryActions, {
     summary: 'A loan’s recovery actions, oldest first',
-    access: 'staff',
     query: pageQuerySchema,
     reply: pageSchema(recoveryActionSchema),
   }),
-  addRecoveryAction: defineEndpoint({
-    method: 'POST',
-    path: '/loans/:id/recovery-actions',
+  addRecoveryAction: defineEndpoint(addresses.addRecoveryAction, {
     summary: 'Plan an action on an overdue loan, or record one that was not planned',
-    access: ['recovery'],
     body: newActionSchema,
     reply: recoveryActionSchema,
     status: 201,
   }),
-  getRecoveryAction: defineEndpoint({
-    method: 'GET',
-    path: '/recovery-actions/:id',
+  getRecoveryAction: defineEndpoint(addresses.getRecoveryAction, {
     summary: 'A recovery action',
-    access: 'staff',
     reply: recoveryActionSchema,
   }),
-  editRecoveryAction: defineEndpoint({
-    method: 'PUT',
-    path: '/recovery-actions/:id',
+  editRecoveryAction: defineEndpoint(addresses.editRecoveryAction, {
     summary: 'Change a planned action, or correct the notes and outcome of an executed one',
-    access: ['recovery'],
     body: editActionSchema,
     reply: recoveryActionSchema,
   }),
-  executeRecoveryAction: defineEndpoint({
-    method: 'POST',
-    path: '/recovery-actions/:id/execute',
+  executeRecoveryAction: defineEndpoint(addresses.executeRecoveryAction, {
     summary: 'Record the outcome, with any promise and follow-up',
-    access: ['recovery'],
     body: executionSchema,
     reply: recoveryActionSchema,
   }),
-  cancelRecoveryAction: defineEndpoint({
-    method: 'POST',
-    path: '/recovery-actions/:id/cancel',
+  cancelRecoveryAction: defineEndpoint(addresses.cancelRecoveryAction, {
     summary: 'Cancel a planned action',
-    access: ['recovery'],
     body: cancellationSchema,
     reply: recoveryActionSchema,
   }),

@@ -7,6 +7,7 @@ import {
   LOAN_EVENT_KINDS,
   NOTICE_CHANNELS,
   NOTICE_STAGES,
+  OVERDUE_BANDS,
   PROMISE_STATUSES,
   SENSITIVE_RESULTS,
 } from '../recovery/vocabulary';
@@ -109,8 +110,6 @@ export const contactStandingSchema = z.object({
   notice_delivered: z.boolean(),
 });
 export type ContactStanding = z.infer<typeof contactStandingSchema>;
-
-export const OVERDUE_BANDS = ['1-30', '31-60', '61-90', 'over-90'] as const;
 
 export const recoveryMonthSchema = z.object({
   /** The first day of the month. */

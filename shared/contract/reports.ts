@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { PRODUCTS } from './applications';
+import { PRODUCTS } from '../applications/vocabulary';
 import { documentRequestSchema, documentSchema } from './documents';
+import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import { daySchema, pageQuerySchema, pageSchema } from './fields';
 
@@ -23,27 +24,18 @@ export const tatReportSchema = z.object({
 export type TatReport = z.infer<typeof tatReportSchema>;
 
 export const reportEndpoints = {
-  getTatReport: defineEndpoint({
-    method: 'GET',
-    path: '/reports/tat',
+  getTatReport: defineEndpoint(addresses.getTatReport, {
     summary: 'Turnaround of the applications decided in a date range',
-    access: ['approver'],
     query: tatQuerySchema,
     reply: tatReportSchema,
   }),
-  listTatExports: defineEndpoint({
-    method: 'GET',
-    path: '/reports/tat/documents',
+  listTatExports: defineEndpoint(addresses.listTatExports, {
     summary: 'Past exports of the TAT report, newest first',
-    access: ['approver'],
     query: pageQuerySchema,
     reply: pageSchema(documentSchema),
   }),
-  createTatExport: defineEndpoint({
-    method: 'POST',
-    path: '/reports/tat/documents',
+  createTatExport: defineEndpoint(addresses.createTatExport, {
     summary: 'Save the TAT report as a document',
-    access: ['approver'],
     body: documentRequestSchema.extend(tatQuerySchema.shape).extend({
       pdf: z
         .string()

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { applicationDetailSchema } from './applications';
 import { colleagueSchema } from './auth';
 import { customerDetailSchema } from './customers';
+import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import { text } from './fields';
 import { installmentSchema, loanDetailSchema } from './loans';
@@ -39,8 +40,6 @@ export const syncRecordSchema = z.discriminatedUnion('kind', [
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 export type SyncKind = SyncRecord['kind'];
 
-export const memberKey = (kind: SyncKind, id: string): string => `${kind}/${id}`;
-
 export const workingSetSchema = z.object({
   /** New or changed since `held`. */
   records: z.array(syncRecordSchema),
@@ -56,11 +55,8 @@ export const workingSetSchema = z.object({
 export type WorkingSetChanges = z.infer<typeof workingSetSchema>;
 
 export const syncEndpoints = {
-  syncWorkingSet: defineEndpoint({
-    method: 'POST',
-    path: '/sync/working-set',
+  syncWorkingSet: defineEndpoint(addresses.syncWorkingSet, {
     summary: 'What changed in the records that the caller needs offline',
-    access: 'staff',
     readOnly: true,
     body: z.object({
       /** The revision of each record that the device has, by `<kind>/<id>`. */

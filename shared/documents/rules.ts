@@ -1,5 +1,6 @@
 import type { Application } from '../contract/applications';
-import type { ApplicationDocumentKind, DocumentKind, DocumentRecord } from '../contract/documents';
+import type { DocumentRecord } from '../contract/documents';
+import type { ApplicationDocumentKind, DocumentKind } from './vocabulary';
 import type { Role } from '../contract/endpoint';
 import type { Loan } from '../contract/loans';
 import type { RecoveryAction } from '../contract/recoveryRecords';

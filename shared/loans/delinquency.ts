@@ -1,4 +1,5 @@
-import { DPD_BANDS, type DpdBand, type Installment, type Loan } from '../contract/loans';
+import type { Installment, Loan } from '../contract/loans';
+import { DPD_BANDS, type DpdBand } from './vocabulary';
 import { daysBetween, type Day } from '../days';
 import { fromCents, sumCents, toCents, type Cents, type Money } from '../money';
 

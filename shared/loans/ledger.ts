@@ -1,4 +1,5 @@
-import type { Installment, LoanStatus, Payment } from '../contract/loans';
+import type { Installment, Payment } from '../contract/loans';
+import type { LoanStatus } from './vocabulary';
 import { daysBetween, type Day } from '../days';
 import { divideHalfUp, fromCents, sumCents, toCents, type Cents, type Money } from '../money';
 import type { ScheduleRow } from './schedule';

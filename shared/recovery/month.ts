@@ -1,4 +1,5 @@
-import { OVERDUE_BANDS, type RecoveryMonth } from '../contract/recoveryRecords';
+import type { RecoveryMonth } from '../contract/recoveryRecords';
+import { OVERDUE_BANDS } from './vocabulary';
 import type { Day } from '../days';
 import { dpdBandOf } from '../loans/delinquency';
 import { fromCents, sumCents } from '../money';

@@ -79,3 +79,5 @@ export const COUNT_CAP = 1000;
 export const MAX_PROMISE_DAYS = 30;
 export const MAX_BACKDATING_DAYS = 30;
 export const MAX_NOTE_LENGTH = 2000;
+
+export const OVERDUE_BANDS = ['1-30', '31-60', '61-90', 'over-90'] as const;

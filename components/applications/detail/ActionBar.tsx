@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useContext, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { PaneContext } from '@/components/ui/pane';
 import { useOnline, useWriteState } from '@/hooks/data';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ApplicationDetail } from '@/shared/contract/applications';
 import type { SheetAction } from './StepSheet';
 

@@ -1,12 +1,13 @@
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo, type ReactElement } from 'react';
 import { DocumentList } from '@/components/documents/DocumentList';
 import { ParkedNotice } from '@/components/sync/ParkedNotice';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/hooks/data';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { assess } from '@/shared/applications/assessment';
 import { resubmissions } from '@/shared/applications/changes';
 import { refusalOf } from '@/shared/applications/permissions';
@@ -23,7 +24,7 @@ interface Props {
   application: ApplicationDetail;
 }
 
-export function ApplicationBody({ application }: Props): ReactElement {
+export const ApplicationBody = memo(function ApplicationBody({ application }: Props): ReactElement {
   const assessment = useMemo(() => assess(application), [application]);
   return (
     <>
@@ -33,12 +34,14 @@ export function ApplicationBody({ application }: Props): ReactElement {
       {application.status === 'submitted' && <DecisionNotes application={application} />}
       <ShortfallNotice application={application} />
       <BorrowerCard application={application} assessment={assessment} />
-      <RequestCard application={application} assessment={assessment} />
-      <Timeline steps={application.steps} />
-      <DocumentList documents={application.documents} application={application} />
+      <BelowFold>
+        <RequestCard application={application} assessment={assessment} />
+        <Timeline steps={application.steps} />
+        <DocumentList documents={application.documents} application={application} />
+      </BelowFold>
     </>
   );
-}
+});
 
 /** What an approver should see before deciding, or why this one cannot decide. */
 function DecisionNotes({ application }: Props): ReactElement {

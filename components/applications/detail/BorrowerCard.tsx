@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Figure, Figures } from '@/components/ui/Figures';
 import { TextLink } from '@/components/ui/TextLink';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assessment } from '@/shared/applications/assessment';
 import type { ApplicationDetail } from '@/shared/contract/applications';
 import { toCents } from '@/shared/money';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Inset } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useTermText } from '@/hooks/useTermText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Resubmission, TermsField } from '@/shared/applications/changes';
 
 /** What a resubmission changed, one line a term. */

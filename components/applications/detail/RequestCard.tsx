@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Figures';
 import { Divider } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN } from '@/lib/i18n/format';
 import type { Assessment } from '@/shared/applications/assessment';
 import type { ApplicationDetail } from '@/shared/contract/applications';

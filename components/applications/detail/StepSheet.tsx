@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -9,10 +8,12 @@ import { TextField } from '@/components/ui/TextField';
 import { useCalendar, useOnline, useOnlineWrite, useToday } from '@/hooks/data';
 import { useMessage } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { haptics } from '@/lib/device/haptics';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { disbursementWindow, needsComment } from '@/shared/applications/lifeCycle';
-import { MAX_COMMENT_LENGTH, type ApplicationDetail, type StepAction } from '@/shared/contract/applications';
+import type { ApplicationDetail } from '@/shared/contract/applications';
+import { MAX_COMMENT_LENGTH, type StepAction } from '@/shared/applications/vocabulary';
 
 export type SheetAction = Exclude<StepAction, 'submit'>;
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WaitingMark } from '@/components/sync/WaitingMark';
 import { Card } from '@/components/ui/Card';
 import { Figure, Figures } from '@/components/ui/Figures';
@@ -8,6 +7,7 @@ import { Progress } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import { serverNow } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { Assessment } from '@/shared/applications/assessment';
 import { isEditable } from '@/shared/applications/permissions';

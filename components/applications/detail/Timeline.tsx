@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Inset } from '@/components/ui/Card';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { resubmissions } from '@/shared/applications/changes';
-import type { Step, StepAction } from '@/shared/contract/applications';
+import type { Step } from '@/shared/contract/applications';
+import type { StepAction } from '@/shared/applications/vocabulary';
 import { Changes } from './Changes';
 
 const MARKS: Record<StepAction, { name: IconName; tone: Tone }> = {

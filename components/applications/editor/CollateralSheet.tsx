@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { SelectField } from '@/components/ui/SelectField';
@@ -7,12 +6,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useMessage } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { readAmount } from '@/shared/amountText';
-import {
-  COLLATERAL_TYPES,
-  MAX_COLLATERAL_DESCRIPTION_LENGTH,
-  type CollateralItem,
-} from '@/shared/contract/applications';
+import type { CollateralItem } from '@/shared/contract/applications';
+import { COLLATERAL_TYPES, MAX_COLLATERAL_DESCRIPTION_LENGTH } from '@/shared/applications/vocabulary';
 import { toCents } from '@/shared/money';
 
 interface Props {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/confirm';
@@ -10,9 +9,11 @@ import { newId } from '@/hooks/data';
 import type { DraftForm } from '@/hooks/useDraftForm';
 import { useMessage } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { assess } from '@/shared/applications/assessment';
-import { MAX_COLLATERAL_ITEMS, type CollateralItem } from '@/shared/contract/applications';
+import type { CollateralItem } from '@/shared/contract/applications';
+import { MAX_COLLATERAL_ITEMS } from '@/shared/applications/vocabulary';
 import { CollateralRow } from '../CollateralRow';
 import { CollateralSheet } from './CollateralSheet';
 

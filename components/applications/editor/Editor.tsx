@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ParkedNotice } from '@/components/sync/ParkedNotice';
 import { BusyOverlay } from '@/components/ui/BusyOverlay';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import type { Read } from '@/hooks/data';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { openingStep, type EditorStep } from '@/lib/forms/draftForm';
 import type { ApplicationDetail } from '@/shared/contract/applications';
 import { ReturnedNotice } from '../Notices';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useOnline, useWriteState } from '@/hooks/data';
 import type { DraftForm } from '@/hooks/useDraftForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { haptics } from '@/lib/device/haptics';
 import { EDITOR_STEPS, isStepComplete, type EditorStep } from '@/lib/forms/draftForm';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { SelectField } from '@/components/ui/SelectField';
 import type { DraftForm } from '@/hooks/useDraftForm';
-import { PRODUCTS } from '@/shared/contract/applications';
+import { useTranslation } from '@/hooks/useTranslation';
+import { PRODUCTS } from '@/shared/applications/vocabulary';
 
 export function ProductStep({ form }: { form: DraftForm }): ReactElement {
   const { t } = useTranslation(['applications', 'common']);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import type { DraftForm } from '@/hooks/useDraftForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { PURPOSE_LENGTH, purposeLength } from '@/shared/applications/validation';
-import { MAX_DRAFT_PURPOSE_LENGTH } from '@/shared/contract/applications';
+import { MAX_DRAFT_PURPOSE_LENGTH } from '@/shared/applications/vocabulary';
 
 export function PurposeStep({ form }: { form: DraftForm }): ReactElement {
   const { t } = useTranslation('applications');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Figure, Figures } from '@/components/ui/Figures';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { assess } from '@/shared/applications/assessment';
 import { requiredLevels } from '@/shared/applications/lifeCycle';
 import { isValidAmount } from '@/shared/applications/validation';

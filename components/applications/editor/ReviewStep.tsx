@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
@@ -7,6 +6,7 @@ import { TextLink } from '@/components/ui/TextLink';
 import type { DraftForm } from '@/hooks/useDraftForm';
 import { useMessage } from '@/hooks/useErrorText';
 import { useTermText } from '@/hooks/useTermText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { STEP_FIELDS, type EditorStep } from '@/lib/forms/draftForm';
 import { CollateralRow } from '../CollateralRow';
 import { ShortfallNotice } from '../Notices';

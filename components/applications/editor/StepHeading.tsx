@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Progress } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import type { DraftForm } from '@/hooks/useDraftForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EDITOR_STEPS, type EditorStep } from '@/lib/forms/draftForm';
 import { joinParts } from '@/lib/i18n/joinParts';
 

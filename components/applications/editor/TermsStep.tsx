@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/ui/AmountField';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { DraftForm } from '@/hooks/useDraftForm';
 import { useMessage } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Quote } from './Quote';
 
 export function TermsStep({ form }: { form: DraftForm }): ReactElement {

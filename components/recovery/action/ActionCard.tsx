@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { WaitingMark } from '@/components/sync/WaitingMark';
 import { Card, Inset } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useDetailLines } from '@/hooks/useDetailLines';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { PromiseToPay, RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { ActionBadge } from '../ActionBadge';

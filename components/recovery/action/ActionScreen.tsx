@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NoticeLetterButton } from '@/components/documents/NoticeLetterButton';
 import { ReasonSheet } from '@/components/loans/ReasonSheet';
 import { ParkedNotice } from '@/components/sync/ParkedNotice';
@@ -12,6 +11,7 @@ import { useFairContact } from '@/hooks/useFairContact';
 import { useMayCall } from '@/hooks/useMayCall';
 import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
 import { useRecoveryAction } from '@/hooks/useRecoveryAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { CallButton } from '../CallButton';
 import { RestructureTable } from '../details/RestructureTable';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SubmitError } from '@/components/loans/SubmitError';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { queueWrite } from '@/hooks/data';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LoanDetail } from '@/shared/contract/loans';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { MAX_NOTE_LENGTH } from '@/shared/recovery/vocabulary';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SubmitError } from '@/components/loans/SubmitError';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,6 +14,7 @@ import { useFairContact } from '@/hooks/useFairContact';
 import { usePlanForm } from '@/hooks/usePlanForm';
 import { useRecoveryOfficers } from '@/hooks/useRecoveryOfficers';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LoanDetail } from '@/shared/contract/loans';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { MAX_NOTE_LENGTH } from '@/shared/recovery/vocabulary';

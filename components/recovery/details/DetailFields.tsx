@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/ui/AmountField';
 import { Field } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pills } from '@/components/ui/Pills';
 import { TextField } from '@/components/ui/TextField';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useTranslation } from '@/hooks/useTranslation';
 import { readDetails, type DetailName, type DetailsText } from '@/lib/forms/actionDetails';
 import type { LoanDetail } from '@/shared/contract/loans';
 import { NOTICE_CHANNELS, NOTICE_STAGES, type ActionType } from '@/shared/recovery/vocabulary';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CollateralRow } from '@/components/applications/CollateralRow';
 import { IconTile } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LoanDetail } from '@/shared/contract/loans';
 
 /** Where to go, and what secures the loan. */

@@ -1,12 +1,12 @@
 import { minutesInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/ui/DateField';
 import { Column, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { serverNow, useCalendar, useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutcomeForm } from '@/hooks/useOutcomeForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { addDays } from '@/shared/days';
 import { MAX_BACKDATING_DAYS } from '@/shared/recovery/vocabulary';
 import { Assumption } from './Assumption';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/ui/Field';
 import { Pills, type Option } from '@/components/ui/Pills';
 import { useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutcomeForm } from '@/hooks/useOutcomeForm';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ActionType } from '@/shared/recovery/vocabulary';
 import { DayChoice } from '../DayChoice';
 import { Assumption } from './Assumption';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/ui/Field';
 import { Pills } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
@@ -7,6 +6,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutcomeForm, OutcomeTarget } from '@/hooks/useOutcomeForm';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { MAX_NOTE_LENGTH, RESULTS_BY_TYPE } from '@/shared/recovery/vocabulary';
 import { DetailFields } from '../details/DetailFields';
 import { VisitBrief } from '../details/VisitBrief';

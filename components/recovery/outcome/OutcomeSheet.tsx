@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SubmitError } from '@/components/loans/SubmitError';
 import { Button } from '@/components/ui/Button';
 import { NotLoaded } from '@/components/ui/Loaded';
@@ -10,6 +9,7 @@ import { useFairContact } from '@/hooks/useFairContact';
 import { useFormat } from '@/hooks/useFormat';
 import { useOutcomeForm, type OutcomeTarget } from '@/hooks/useOutcomeForm';
 import { useRecoveryText } from '@/hooks/useRecoveryText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { isContact } from '@/shared/recovery/contact';
 import { OutcomeFields } from './OutcomeFields';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountField } from '@/components/ui/AmountField';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutcomeForm } from '@/hooks/useOutcomeForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { promiseDateRange } from '@/shared/recovery/execution';
 import { DayChoice } from '../DayChoice';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { newId, useOutbox } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
 import { useTermText } from '@/hooks/useTermText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { compareAction, compareDraft, keepingWhole } from '@/lib/offline/outbox/resolution';
 import { isConflict, type DraftWrite, type RecoveryWrite, type Write } from '@/lib/offline/outbox/write';

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useSyncActions } from '@/hooks/data';
 import { useMessage } from '@/hooks/useErrorText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Replacement } from '@/lib/offline/outbox/resolution';
 import type { Write } from '@/lib/offline/outbox/write';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Comparison } from '@/lib/offline/outbox/resolution';
 import type { Write } from '@/lib/offline/outbox/write';
 import { ConflictFrame } from './ConflictFrame';

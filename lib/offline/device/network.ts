@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { baseUrl } from '@/lib/api';
 import { SERVER_TIME_HEADER } from '@/lib/api/client';
-import { endpoints } from '@/shared/contract';
+import { addresses } from '@/shared/contract/addresses';
 
 // Left alone, NetInfo asks a Google host on iOS, and calls a private network unreachable on Android.
 NetInfo.configure({
-  reachabilityUrl: baseUrl + endpoints.getHealth.path,
+  reachabilityUrl: baseUrl + addresses.getHealth.path,
   reachabilityMethod: 'GET',
   reachabilityTest: (response) => Promise.resolve(response.headers.has(SERVER_TIME_HEADER)),
   useNativeReachability: false,

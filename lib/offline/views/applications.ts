@@ -1,11 +1,7 @@
 import { termsOf } from '@/shared/applications/changes';
 import { isEditable, refusalOf } from '@/shared/applications/permissions';
-import type {
-  Application,
-  ApplicationDetail,
-  ApplicationFilter,
-  ApplicationStatus,
-} from '@/shared/contract/applications';
+import type { Application, ApplicationDetail } from '@/shared/contract/applications';
+import type { ApplicationFilter, ApplicationStatus } from '@/shared/applications/vocabulary';
 import type { Page } from '@/shared/contract/fields';
 import type { DraftWrite } from '../outbox/write';
 import type { CacheEntry } from '../store/cache';

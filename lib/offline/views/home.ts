@@ -1,5 +1,6 @@
 import { isEditable } from '@/shared/applications/permissions';
-import { NEEDS_YOU_LENGTH, type Home } from '@/shared/contract/home';
+import type { Home } from '@/shared/contract/home';
+import { NEEDS_YOU_LENGTH } from '@/shared/applications/vocabulary';
 import type { RecoveryMonth } from '@/shared/contract/recoveryRecords';
 import { caseOf } from '@/shared/recovery/cases';
 import { isContact } from '@/shared/recovery/contact';

@@ -11,13 +11,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {
-  APPLICATION_STATUSES,
-  COLLATERAL_TYPES,
-  PRODUCTS,
-  STEP_ACTIONS,
-  type Terms,
-} from '@/shared/contract/applications';
+import type { Terms } from '@/shared/contract/applications';
+import { APPLICATION_STATUSES, COLLATERAL_TYPES, PRODUCTS, STEP_ACTIONS } from '@/shared/applications/vocabulary';
 import { users } from './accounts';
 import { instant, isOneOf, money, rate } from './columns';
 import { customers } from './customers';

@@ -1,11 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bigserial, check, customType, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import {
-  DOCUMENT_KINDS,
-  DOCUMENT_STATUSES,
-  type DocumentFailure,
-  type DocumentRecord,
-} from '@/shared/contract/documents';
+import type { DocumentFailure, DocumentRecord } from '@/shared/contract/documents';
+import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from '@/shared/documents/vocabulary';
 import type { DocumentContent } from '@/shared/documents/content';
 import { users } from './accounts';
 import { applications } from './applications';

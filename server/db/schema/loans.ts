@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { LOAN_STATUSES } from '@/shared/contract/loans';
+import { LOAN_STATUSES } from '@/shared/loans/vocabulary';
 import { users } from './accounts';
 import { applications } from './applications';
 import { day, instant, isOneOf, money, rate, searchKey } from './columns';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Call, EndpointName } from '@/shared/contract';
-import type { ApplicationStatus } from '@/shared/contract/applications';
+import type { ApplicationStatus } from '@/shared/applications/vocabulary';
 import type { TestServer, TestUser } from '../../testing';
 
 export interface ValidCall<Name extends EndpointName = EndpointName> {

@@ -1,4 +1,4 @@
-import type { LoanStatus } from '@/shared/contract/loans';
+import type { LoanStatus } from '@/shared/loans/vocabulary';
 import type { Day } from '@/shared/days';
 import { replayLedger, standingPayments, type Ledger, type LedgerEntry, type LedgerState } from '@/shared/loans/ledger';
 import { paymentDateFault } from '@/shared/loans/payments';
