@@ -8,7 +8,7 @@ import type { Money } from '@/shared/money';
 import { withoutCustomerKeys } from '../customers/columns';
 import { isAmongIds, prepared } from '../db/prepared';
 import { applications, approvalSteps, collateral } from '../db/schema';
-import { listDocuments } from '../documents/storage';
+import { documentOf, nestedDocuments } from '../documents/storage';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
 import { arrearsOn } from '../loans/columns';
@@ -34,6 +34,7 @@ const findApplications = prepared('application_details', (db) =>
         extras: { actor_name: nameOf<string>(approvalSteps.actor_id).as('actor_name') },
         orderBy: asc(approvalSteps.version),
       },
+      documents: nestedDocuments,
       customer: {
         columns: withoutCustomerKeys,
         with: {
@@ -53,24 +54,24 @@ export async function loadApplicationDetails(scope: Scope, ids: readonly string[
   const rows = await findApplications(db).execute({ ids, today });
   const queue = await queueHead(db, user, 2);
 
-  const details: ApplicationDetail[] = [];
-  for (const row of rows.filter((application) => mayRead(application, user))) {
-    const { loans, ...customer } = row.customer;
-    const { exposure, arrears } = exposureOf(loans);
-    details.push({
-      ...row,
-      customer,
-      customer_name: customer.name,
-      customer_exposure: exposure,
-      customer_arrears: arrears,
-      documents: row.status === 'draft' ? [] : await listDocuments(db, { application_id: row.id }),
-      tat_days: tatDaysOf(row, now),
-      loan_id: loans.find((loan) => loan.application_id === row.id)?.id ?? null,
-      allowed_actions: allowedActions(row, user),
-      next_in_queue_id: queue.find((waiting) => waiting.id !== row.id)?.id ?? null,
+  return rows
+    .filter((application) => mayRead(application, user))
+    .map((row) => {
+      const { loans, ...customer } = row.customer;
+      const { exposure, arrears } = exposureOf(loans);
+      return {
+        ...row,
+        customer,
+        customer_name: customer.name,
+        customer_exposure: exposure,
+        customer_arrears: arrears,
+        documents: row.documents.map(documentOf),
+        tat_days: tatDaysOf(row, now),
+        loan_id: loans.find((loan) => loan.application_id === row.id)?.id ?? null,
+        allowed_actions: allowedActions(row, user),
+        next_in_queue_id: queue.find((waiting) => waiting.id !== row.id)?.id ?? null,
+      };
     });
-  }
-  return details;
 }
 
 export async function loadApplication(scope: Scope, id: string): Promise<ApplicationDetail> {

@@ -6,7 +6,7 @@ import type { User } from '@/shared/contract/auth';
 import type { Page, PageQuery } from '@/shared/contract/fields';
 import type { Db } from '../db/database';
 import { pagedList } from '../db/paging';
-import { preparedRows } from '../db/prepared';
+import { preparedRows, unseenLimit } from '../db/prepared';
 import { applications } from '../db/schema';
 import type { Scope } from '../http/route';
 import { applicationColumns } from './columns';
@@ -61,7 +61,7 @@ const findQueueHead = preparedRows('queue_head', (db) =>
     .from(applications)
     .where(awaitsApprover())
     .orderBy(...queueOrder)
-    .limit(sql.placeholder('length')),
+    .limit(unseenLimit('length')),
 );
 
 /** The oldest applications in the user's queue. Empty for anyone but an approver. */

@@ -2,14 +2,15 @@ import { asc, desc, sql } from 'drizzle-orm';
 import { mayRead } from '@/shared/applications/permissions';
 import type { CustomerDetail } from '@/shared/contract/customers';
 import { exposureOf } from '@/shared/loans/delinquency';
+import { judgePromises } from '@/shared/recovery/promises';
 import { withoutParticipants } from '../applications/columns';
 import { isAmongIds, prepared } from '../db/prepared';
 import { applications, collateral, customers, loans } from '../db/schema';
-import { listDocuments } from '../documents/storage';
+import { documentOf, nestedDocuments } from '../documents/storage';
 import type { Scope } from '../http/route';
 import { arrearsOn, withDpd, withoutLoanKeys } from '../loans/columns';
 import { nestedPayments } from '../payments/columns';
-import { loadRecoveryRecords } from '../recovery/records';
+import { nestedRecovery } from '../recovery/records';
 import { withoutCustomerKeys } from './columns';
 
 const findCustomers = prepared('customer_details', (db) =>
@@ -26,8 +27,9 @@ const findCustomers = prepared('customer_details', (db) =>
         columns: withoutLoanKeys,
         extras: { arrears: arrearsOn(sql.placeholder('today')).as('arrears') },
         orderBy: [desc(loans.disbursed_on), desc(loans.entry)],
-        with: { payments: nestedPayments },
+        with: { payments: nestedPayments, ...nestedRecovery },
       },
+      documents: nestedDocuments,
     },
   }),
 );
@@ -38,19 +40,11 @@ export async function loadCustomerDetails(
   ids: readonly string[],
 ): Promise<CustomerDetail[]> {
   const rows = await findCustomers(db).execute({ ids, today });
-  const recoveryOf = await loadRecoveryRecords(
-    db,
-    rows.flatMap((row) => row.loans),
-    today,
-  );
-
-  const details: CustomerDetail[] = [];
-  for (const { applications: everyApplication, loans: held, ...customer } of rows) {
+  return rows.map(({ applications: everyApplication, loans: held, ...customer }) => {
     const readable = everyApplication.filter((application) => mayRead(application, user));
     const pledging = readable.filter(({ status }) => status !== 'rejected' && status !== 'withdrawn');
-    const recovery = held.map((loan) => recoveryOf(loan.id));
     const { exposure, arrears } = exposureOf(held);
-    details.push({
+    return {
       ...customer,
       total_exposure: exposure,
       total_arrears: arrears,
@@ -58,14 +52,13 @@ export async function loadCustomerDetails(
         ...application,
         customer_name: customer.name,
       })),
-      loans: held.map(({ payments: _, ...loan }) => withDpd(loan, today)),
+      loans: held.map(({ payments, recovery_actions, promises, events, ...loan }) => withDpd(loan, today)),
       collateral: pledging.flatMap((application) => application.collateral),
       payments: held.flatMap((loan) => loan.payments),
-      recovery_actions: recovery.flatMap((records) => records.recovery_actions),
-      promises: recovery.flatMap((records) => records.promises),
-      events: recovery.flatMap((records) => records.events),
-      documents: await listDocuments(db, { customer_id: customer.id }),
-    });
-  }
-  return details;
+      recovery_actions: held.flatMap((loan) => loan.recovery_actions),
+      promises: held.flatMap((loan) => judgePromises(loan.promises, loan.payments, today)),
+      events: held.flatMap((loan) => loan.events),
+      documents: customer.documents.map(documentOf),
+    };
+  });
 }

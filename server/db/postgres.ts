@@ -13,6 +13,9 @@ const CONNECT_TIMEOUT_MS = 5000;
 // A server that freezes or loses its network mid-write must not keep a row locked, nor the waiters fill another's pool.
 const SERVING_TIMEOUTS = `set idle_in_transaction_session_timeout to '8s'; set lock_timeout to '3s'`;
 
+// Every search reads the trigram index's unsorted entries, and starting a parallel worker takes longer than a request.
+const SERVING_PLANS = `set gin_pending_list_limit to '64kB'; set max_parallel_workers_per_gather to 0`;
+
 // A lost connection fails the query on it, which is where it is reported. Unheard, its event would end the process.
 const ignore = (): void => undefined;
 
@@ -38,7 +41,9 @@ export async function openPostgres(url: string, { serving = false }: DatabaseUse
     onConnect: async (client) => {
       client.on('error', ignore);
       // Dates are read as ISO text, and compiling a query costs more than running ours.
-      await client.query(`set datestyle to iso; set jit to off; ${serving ? SERVING_TIMEOUTS : ''}`);
+      await client.query(
+        `set datestyle to iso; set jit to off; ${serving ? `${SERVING_TIMEOUTS}; ${SERVING_PLANS}` : ''}`,
+      );
     },
   });
   pool.on('error', ignore);

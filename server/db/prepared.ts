@@ -1,4 +1,4 @@
-import { Column, is, sql, type Query as Statement, type SQL } from 'drizzle-orm';
+import { Column, is, sql, type Placeholder, type Query as Statement, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgPreparedQuery } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 
@@ -47,7 +47,14 @@ export function preparedRows<Row>(name: string, build: (db: Db) => FlatSelect<Ro
   });
 }
 
-/** The subquery hides the list's length. Seeing it, PostgreSQL would plan the whole statement again for every call. */
+/** A placeholder whose value the planner cannot see. Seeing it, PostgreSQL would plan the statement again for every call. */
+export function unseen(name: string, type: 'date' | 'int' | 'text' | 'timestamptz' | 'uuid' | 'uuid[]'): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
+/** For `limit()`, which takes any expression though its type does not say so. */
+export const unseenLimit = (name: string): Placeholder => unseen(name, 'int') as unknown as Placeholder;
+
 export function isAmongIds(column: AnyPgColumn, placeholder: string): SQL {
-  return sql`${column} = any((select ${sql.placeholder(placeholder)}::uuid[])::uuid[])`;
+  return sql`${column} = any(${unseen(placeholder, 'uuid[]')}::uuid[])`;
 }

@@ -2,6 +2,7 @@ import { and, eq, gte, like, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { SearchTerms } from '@/shared/search';
 import type { Segment } from './paging';
+import { unseen } from './prepared';
 
 interface SearchColumns {
   id: AnyPgColumn;
@@ -15,7 +16,7 @@ interface SearchColumns {
 const LAST_CHARACTER = '\u{10FFFF}';
 
 const startsWith = (column: AnyPgColumn, prefix: 'key' | 'phrase'): SQL | undefined =>
-  and(gte(column, sql.placeholder(prefix)), lt(column, sql.placeholder(`${prefix}_end`)));
+  and(gte(column, unseen(prefix, 'text')), lt(column, unseen(`${prefix}_end`, 'text')));
 
 /** Fills the placeholders of `searchSegments`. */
 export function searchValues({ key, phrase, words }: SearchTerms): Record<string, string> {
@@ -33,7 +34,7 @@ export function searchValues({ key, phrase, words }: SearchTerms): Record<string
 export function searchSegments(table: SearchColumns, wordCount: number, filter?: SQL): Segment[] {
   const numbers = [table.number_key, ...(table.national_id_key ? [table.national_id_key] : [])];
   const ranks: Segment[] = [
-    { where: or(...numbers.map((column) => eq(column, sql.placeholder('key')))), keys: [table.number_key, table.id] },
+    { where: or(...numbers.map((column) => eq(column, unseen('key', 'text')))), keys: [table.number_key, table.id] },
     ...numbers.map((column) => ({ where: startsWith(column, 'key'), keys: [column, table.id] })),
     { where: startsWith(table.search_name, 'phrase'), keys: [table.search_name, table.id] },
     // Order of entry has nothing to do with names, so a common word fills the page early and a rare one uses trigrams.

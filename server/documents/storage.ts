@@ -22,32 +22,27 @@ const columns = { ...storedColumns, created_by_name: nameOf<string>(documents.cr
 
 type Row = Omit<DocumentRecord, 'failure'> & { failure: DocumentFailure | null };
 
-const recordOf = ({ failure, ...row }: Row): DocumentRecord => ({
+export const documentOf = ({ failure, ...row }: Row): DocumentRecord => ({
   ...row,
   failure: failure && { ...failure, message: englishMessage(failure.code, failure.params) },
 });
 
-const selectBy = (column: 'id' | 'application_id' | 'customer_id') =>
-  prepared(`documents_by_${column}`, (db) =>
-    db
-      .select(columns)
-      .from(documents)
-      .where(eq(documents[column], sql.placeholder(column)))
-      .orderBy(desc(documents.entry)),
-  );
-const [byId, byApplication, byCustomer] = [selectBy('id'), selectBy('application_id'), selectBy('customer_id')];
+/** A record's documents in a nested query, newest first, for `documentOf`. */
+export const nestedDocuments = {
+  columns: { entry: false, attempts: false, leased_until: false } as const,
+  extras: { created_by_name: columns.created_by_name.as('created_by_name') },
+  orderBy: desc(documents.entry),
+};
+
+const byId = prepared('document_by_id', (db) =>
+  db
+    .select(columns)
+    .from(documents)
+    .where(eq(documents.id, sql.placeholder('id'))),
+);
 
 export async function loadDocument(db: Db, id: string): Promise<DocumentRecord> {
-  return recordOf(found(await byId(db).execute({ id })));
-}
-
-/** Newest first. */
-export async function listDocuments(
-  db: Db,
-  owner: { application_id: string } | { customer_id: string },
-): Promise<DocumentRecord[]> {
-  const query = 'application_id' in owner ? byApplication : byCustomer;
-  return (await query(db).execute(owner)).map(recordOf);
+  return documentOf(found(await byId(db).execute({ id })));
 }
 
 const LISTS = {
@@ -69,7 +64,7 @@ export async function pageOfDocuments(
   id?: string,
 ): Promise<Page<DocumentRecord>> {
   const page = await readDocuments(db, query, list, { id });
-  return { ...page, items: page.items.map(recordOf) };
+  return { ...page, items: page.items.map(documentOf) };
 }
 
 /** Null until the document is ready. */

@@ -1,17 +1,18 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { ApplicationStatus } from '@/shared/applications/vocabulary';
+import type { Application } from '@/shared/contract/applications';
 import type { Home } from '@/shared/contract/home';
 import { NEEDS_YOU_LENGTH } from '@/shared/applications/vocabulary';
 import { applicationColumns } from '../applications/columns';
 import { awaitsApprover, hasStatus, queueHead } from '../applications/lists';
-import { prepared, preparedRows } from '../db/prepared';
+import { prepared, preparedRows, unseen } from '../db/prepared';
 import { applications, customers, installation } from '../db/schema';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
 import { recoveryMonth } from '../recovery/month';
 
-const userId = sql.placeholder('id');
+const userId = unseen('id', 'uuid');
 const mine = (status: ApplicationStatus): SQL | undefined => and(eq(applications.owner_id, userId), hasStatus(status));
 
 const countOf = (where: SQL | undefined): SQL<number> =>
@@ -24,7 +25,7 @@ const readCounters = prepared('home_counters', (db) =>
       my_returned: countOf(mine('returned')),
       my_submitted: countOf(mine('submitted')),
       my_approved: countOf(mine('approved')),
-      awaiting_my_approval: countOf(and(sql`${sql.placeholder('role')} = 'approver'`, awaitsApprover())),
+      awaiting_my_approval: countOf(and(sql`${unseen('role', 'text')} = 'approver'`, awaitsApprover())),
       has_customers: sql<boolean>`exists (select from ${customers})`,
     })
     .from(installation),
@@ -43,14 +44,17 @@ const readOwnWork = preparedRows('home_own_work', (db) => {
 
 export async function loadHome(scope: Scope): Promise<Home> {
   const { db, user } = scope;
-  const [counterRows, queue, month] = await Promise.all([
+  const loadOwnWork = (): Promise<Application[]> => readOwnWork(db).execute({ id: user.id });
+  const [counterRows, queue, officersWork, month] = await Promise.all([
     readCounters(db).execute({ ...user }),
     queueHead(db, user, NEEDS_YOU_LENGTH),
+    user.role === 'officer' ? loadOwnWork() : null,
     user.role === 'recovery' ? recoveryMonth(scope) : null,
   ]);
   const counters = found(counterRows);
+  // Others have applications of their own only after a change of role.
   const hasOwnWork = counters.my_returned + counters.my_approved + counters.my_drafts > 0;
-  const ownWork = hasOwnWork ? await readOwnWork(db).execute({ id: user.id }) : [];
+  const ownWork = officersWork ?? (hasOwnWork ? await loadOwnWork() : []);
   return {
     user,
     ...counters,

@@ -3,17 +3,18 @@ import type { LoanDetail } from '@/shared/contract/loans';
 import type { Day } from '@/shared/days';
 import { arrearsOf } from '@/shared/loans/delinquency';
 import { installmentId } from '@/shared/loans/schedule';
+import { judgePromises } from '@/shared/recovery/promises';
 import { withoutCustomerKeys } from '../customers/columns';
 import type { Db } from '../db/database';
 import { isAmongIds, prepared } from '../db/prepared';
 import { collateral, installments, loans } from '../db/schema';
 import { found } from '../http/found';
 import { nestedPayments } from '../payments/columns';
-import { loadRecoveryRecords } from '../recovery/records';
+import { nestedRecovery } from '../recovery/records';
 import { nameOf } from '../users/storage';
 import { withDpd, withoutLoanKeys } from './columns';
 
-// One statement, so that the balance, the schedule and the payments are of one moment.
+// One statement, so that the balance, the schedule and the history are of one moment.
 const findLoans = prepared('loan_details', (db) =>
   db.query.loans.findMany({
     where: isAmongIds(loans.id, 'ids'),
@@ -27,6 +28,7 @@ const findLoans = prepared('loan_details', (db) =>
       },
       installments: { columns: { loan_id: false }, orderBy: asc(installments.seq) },
       payments: nestedPayments,
+      ...nestedRecovery,
     },
   }),
 );
@@ -34,10 +36,9 @@ const findLoans = prepared('loan_details', (db) =>
 /** In no particular order. Unknown ids are left out. */
 export async function loadLoanDetails(db: Db, ids: readonly string[], today: Day): Promise<LoanDetail[]> {
   const rows = await findLoans(db).execute({ ids });
-  const recoveryOf = await loadRecoveryRecords(db, rows, today);
   return rows.map(({ application, ...loan }) => ({
     ...withDpd(loan, today),
-    ...recoveryOf(loan.id),
+    promises: judgePromises(loan.promises, loan.payments, today),
     arrears: arrearsOf(loan.installments, today),
     collateral: application?.collateral ?? [],
     installments: loan.installments.map((row) => ({ id: installmentId(loan.id, row.seq), loan_id: loan.id, ...row })),

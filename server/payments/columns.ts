@@ -1,13 +1,9 @@
-import { asc } from 'drizzle-orm';
+import { inOrderOfEntry } from '../db/nested';
 import { payments } from '../db/schema';
 import { nameOf } from '../users/storage';
 
-/** A loan's payments in a nested query: as the API sends them, in order of entry. */
-export const nestedPayments = {
-  columns: { entry: false as const },
-  extras: {
-    recorded_by_name: nameOf(payments.recorded_by).as('recorded_by_name'),
-    reversed_by_name: nameOf(payments.reversed_by).as('reversed_by_name'),
-  },
-  orderBy: asc(payments.entry),
-};
+/** A loan's payments in a nested query, as the API sends them. */
+export const nestedPayments = inOrderOfEntry(payments, {
+  recorded_by_name: nameOf(payments.recorded_by),
+  reversed_by_name: nameOf(payments.reversed_by),
+});

@@ -1,9 +1,8 @@
 import { and, eq, exists, gte, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
 import type { Day } from '@/shared/days';
 import { caseOf, type RecoveryCase } from '@/shared/recovery/cases';
 import type { Db } from '../db/database';
-import { preparedRows } from '../db/prepared';
+import { preparedRows, unseen, type RowsQuery } from '../db/prepared';
 import { customers, loans, payments, promises, recoveryActions } from '../db/schema';
 import type { Scope } from '../http/route';
 import { arrearsOn, loanColumns } from '../loans/columns';
@@ -15,24 +14,26 @@ export interface LoanStamp {
 }
 
 export const stampColumns = { id: loans.id, revision: loans.revision };
-export const userId = sql.placeholder('userId');
+export const userId = unseen('userId', 'uuid');
 export const isOverdueToday: SQL | undefined = and(
   sql`${loans.status} = 'active'`,
-  lt(loans.next_due_on, sql.placeholder('today')),
+  lt(loans.next_due_on, unseen('today', 'date')),
 );
 
-const loansOfOfficer = preparedRows('case_loans', (db) =>
-  union(
-    db
-      .select(stampColumns)
-      .from(loans)
-      .where(and(eq(loans.assignee_id, userId), isOverdueToday)),
-    db
-      .select(stampColumns)
-      .from(recoveryActions)
-      .innerJoin(loans, eq(loans.id, recoveryActions.loan_id))
-      .where(and(eq(recoveryActions.assignee_id, userId), sql`${recoveryActions.status} = 'planned'`, isOverdueToday)),
-  ),
+/** The stamps of an officer's overdue loans, and of the loans among `otherIds` that meet `condition`. */
+export function ownLoansAnd(name: string, otherIds: SQL, condition?: SQL): (db: Db) => RowsQuery<LoanStamp> {
+  // Nearly all of the others are the officer's own too, and need not be looked up again.
+  const isOther = sql`${loans.id} = any(array(${otherIds} except select id from own))`;
+  const stamps = sql`(
+    with own as (select id, revision from ${loans} where ${and(eq(loans.assignee_id, userId), isOverdueToday)})
+    select * from own union all select id, revision from ${loans} where ${and(isOther, condition)}) stamps`;
+  return preparedRows(name, (db) => db.select({ id: sql<string>`id`, revision: sql<number>`revision` }).from(stamps));
+}
+
+const loansOfOfficer = ownLoansAnd(
+  'case_loans',
+  sql`select loan_id from ${recoveryActions} where assignee_id = ${userId} and status = 'planned'`,
+  isOverdueToday,
 );
 
 /** The overdue loans that an officer works on: their own, and those with a planned action of theirs. */

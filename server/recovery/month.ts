@@ -1,36 +1,26 @@
 import { and, eq, gte, isNull, sql } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
 import type { RecoveryMonth } from '@/shared/contract/recoveryRecords';
 import type { Money } from '@/shared/money';
 import { monthOf, monthStartOf } from '@/shared/recovery/month';
 import { CONTACT_TYPES } from '@/shared/recovery/vocabulary';
-import { prepared, preparedRows } from '../db/prepared';
+import { prepared, unseen } from '../db/prepared';
 import { loans, payments, promises, recoveryActions } from '../db/schema';
 import { isOneOf } from '../db/schema/columns';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
-import { isOverdueToday, loadCases, stampColumns, userId } from './cases';
+import { loadCases, ownLoansAnd, userId } from './cases';
 
-const since = sql.placeholder('since');
+const since = unseen('since', 'date');
 
-const loansOfMonth = preparedRows('month_loans', (db) =>
-  union(
-    db
-      .select(stampColumns)
-      .from(loans)
-      .where(and(eq(loans.assignee_id, userId), isOverdueToday)),
-    db
-      .select(stampColumns)
-      .from(promises)
-      .innerJoin(loans, eq(loans.id, promises.loan_id))
-      .where(and(eq(promises.made_by, userId), gte(promises.due_on, since))),
-  ),
+const loansOfMonth = ownLoansAnd(
+  'month_loans',
+  sql`select loan_id from ${promises} where made_by = ${userId} and due_on >= ${since}`,
 );
 
 const readTallies = prepared('month_tallies', (db) => {
   const isContactOfMonth = and(
     eq(recoveryActions.executed_by, userId),
-    gte(recoveryActions.executed_at, sql.placeholder('sinceInstant')),
+    gte(recoveryActions.executed_at, unseen('sinceInstant', 'timestamptz')),
     isOneOf(recoveryActions.type, CONTACT_TYPES),
   );
   return db

@@ -1,9 +1,10 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
-import type { LoanEvent, PromiseToPay, RecoveryAction } from '@/shared/contract/recoveryRecords';
+import type { PromiseToPay, RecoveryAction } from '@/shared/contract/recoveryRecords';
 import type { Day } from '@/shared/days';
 import { judgePromises, type LedgerPayment } from '@/shared/recovery/promises';
 import type { Db } from '../db/database';
+import { inOrderOfEntry } from '../db/nested';
 import { isAmongIds, prepared, preparedRows } from '../db/prepared';
 import { loanEvents, promises, recoveryActions } from '../db/schema';
 import { found } from '../http/found';
@@ -13,20 +14,26 @@ function withoutEntry<Columns extends { entry: unknown }>({ entry, ...columns }:
   return columns;
 }
 
-const actionColumns = {
-  ...withoutEntry(getTableColumns(recoveryActions)),
+const actionNames = {
   assignee_name: nameOf<string>(recoveryActions.assignee_id),
   executed_by_name: nameOf(recoveryActions.executed_by),
   created_by_name: nameOf<string>(recoveryActions.created_by),
 };
-
-const promiseColumns = { ...withoutEntry(getTableColumns(promises)), made_by_name: nameOf<string>(promises.made_by) };
-
-const eventColumns = {
-  ...withoutEntry(getTableColumns(loanEvents)),
+const promiseNames = { made_by_name: nameOf<string>(promises.made_by) };
+const eventNames = {
   actor_name: nameOf(loanEvents.actor_id),
   from_name: nameOf(loanEvents.from_id),
   to_name: nameOf(loanEvents.to_id),
+};
+
+const actionColumns = { ...withoutEntry(getTableColumns(recoveryActions)), ...actionNames };
+const promiseColumns = { ...withoutEntry(getTableColumns(promises)), ...promiseNames };
+
+/** A loan's recovery history in a nested query. Its promises are yet to be judged. */
+export const nestedRecovery = {
+  recovery_actions: inOrderOfEntry(recoveryActions, actionNames),
+  promises: inOrderOfEntry(promises, promiseNames),
+  events: inOrderOfEntry(loanEvents, eventNames),
 };
 
 export const isAmongLoans = (column: AnyPgColumn): SQL => isAmongIds(column, 'loanIds');
@@ -41,10 +48,6 @@ const actionsOfLoans = preparedRows('actions_of_loans', (db) =>
 
 const promisesOfLoans = preparedRows('promises_of_loans', (db) =>
   db.select(promiseColumns).from(promises).where(isAmongLoans(promises.loan_id)).orderBy(promises.entry),
-);
-
-const eventsOfLoans = preparedRows('events_of_loans', (db) =>
-  db.select(eventColumns).from(loanEvents).where(isAmongLoans(loanEvents.loan_id)).orderBy(loanEvents.entry),
 );
 
 const actionById = prepared('action_by_id', (db) =>
@@ -74,12 +77,6 @@ export function byLoan<Row extends { loan_id: string }>(rows: readonly Row[]): (
   return (loanId) => groups.get(loanId) ?? [];
 }
 
-export interface RecoveryRecords {
-  recovery_actions: RecoveryAction[];
-  promises: PromiseToPay[];
-  events: LoanEvent[];
-}
-
 interface PaidLoan {
   id: string;
   payments: readonly LedgerPayment[];
@@ -89,18 +86,4 @@ interface PaidLoan {
 export async function loadPromises(db: Db, loans: readonly PaidLoan[], today: Day): Promise<PromiseToPay[]> {
   const madeOf = byLoan(await promisesOfLoans(db).execute({ loanIds: loans.map(({ id }) => id) }));
   return loans.flatMap(({ id, payments }) => judgePromises(madeOf(id), payments, today));
-}
-
-/** The whole recovery history of many loans, in three queries at most. */
-export async function loadRecoveryRecords(
-  db: Db,
-  loans: readonly PaidLoan[],
-  today: Day,
-): Promise<(loanId: string) => RecoveryRecords> {
-  const loanIds = loans.map(({ id }) => id);
-  const actions = await loadActions(db, loanIds);
-  const actionsOf = byLoan(actions);
-  const promisesOf = byLoan(actions.length > 0 ? await loadPromises(db, loans, today) : []);
-  const eventsOf = byLoan(await eventsOfLoans(db).execute({ loanIds }));
-  return (loanId) => ({ recovery_actions: actionsOf(loanId), promises: promisesOf(loanId), events: eventsOf(loanId) });
 }

@@ -4,7 +4,7 @@ import { isDay } from '@/shared/days';
 import { invalid } from '@/shared/problem';
 import { COUNT_CAP } from '@/shared/recovery/vocabulary';
 import { positionOf, worklistOf } from '@/shared/recovery/worklist';
-import { prepared, preparedRows } from '../db/prepared';
+import { prepared, preparedRows, unseen, unseenLimit } from '../db/prepared';
 import { loans } from '../db/schema';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
@@ -21,19 +21,19 @@ const countUnassigned = prepared('count_unassigned', (db) =>
       .from(loans)
       .where(isUnassigned)
       .orderBy(...indexOrder)
-      .limit(COUNT_CAP)
+      .limit(unseenLimit('cap'))
       .as('counted'),
   ),
 );
 
 const readUnassigned = preparedRows('unassigned_loans', (db) => {
-  const isAfter = sql`(${loans.next_due_on}, ${loans.id}) > (${sql.placeholder('rank')}::date, ${sql.placeholder('id')}::uuid)`;
+  const isAfter = sql`(${loans.next_due_on}, ${loans.id}) > (${unseen('rank', 'date')}, ${unseen('id', 'uuid')})`;
   return db
     .select(stampColumns)
     .from(loans)
     .where(and(isUnassigned, isAfter))
     .orderBy(...indexOrder)
-    .limit(sql.placeholder('limit'));
+    .limit(unseenLimit('limit'));
 });
 
 const BEFORE_ALL = { rank: '1900-01-01', id: '00000000-0000-0000-0000-000000000000' };
@@ -50,7 +50,7 @@ export async function loadWorklist(scope: Scope, query: WorklistQuery): Promise<
   const [unassigned, own, unassignedCount] = await Promise.all([
     query.list === 'unassigned' ? unassignedPage(scope, query) : [],
     caseLoans(db, user.id, today),
-    countUnassigned(db).execute({ today }),
+    countUnassigned(db).execute({ today, cap: COUNT_CAP }),
   ]);
   // An unassigned loan can be one of the officer's too, through a planned action.
   const stamps = new Map([...own, ...unassigned].map((stamp) => [stamp.id, stamp]));

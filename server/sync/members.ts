@@ -2,8 +2,9 @@ import { and, desc, eq, or, sql } from 'drizzle-orm';
 import { MAX_WORKING_SET_APPLICATIONS, MAX_WORKING_SET_LOANS, type SyncKind } from '@/shared/contract/sync';
 import { addDays } from '@/shared/days';
 import { hasStatus, queueHead } from '../applications/lists';
+import { isAnyOf } from '../db/bulk';
 import { rowsOf, type Db } from '../db/database';
-import { applications, loans } from '../db/schema';
+import { applications, customers, loans } from '../db/schema';
 import type { Scope } from '../http/route';
 import { caseLoans } from '../recovery/cases';
 
@@ -27,7 +28,7 @@ async function loanStamps({ db, user, today }: Scope): Promise<Stamp[]> {
   return db
     .select({ id: loans.id, customer_id: loans.customer_id, version: loans.revision })
     .from(loans)
-    .where(sql`${loans.id} = any(${sql.param(ids)})`)
+    .where(isAnyOf(loans.id, ids))
     .orderBy(loans.next_due_on, loans.id)
     .limit(MAX_WORKING_SET_LOANS + 1);
 }
@@ -46,12 +47,12 @@ async function applicationStamps({ db, user }: Scope): Promise<Stamp[]> {
 async function customerRevisions(db: Db, ids: string[]): Promise<Map<string, string>> {
   const rows = await rowsOf<{ id: string; revision: string }>(
     db,
-    sql`select c.id, concat_ws('.', c.version,
-          (select count(*) + coalesce(sum(l.revision), 0) from loans l where l.customer_id = c.id),
-          (select coalesce(sum(a.version), 0) from applications a where a.customer_id = c.id),
+    sql`select customers.id, concat_ws('.', customers.version,
+          (select count(*) + coalesce(sum(l.revision), 0) from loans l where l.customer_id = customers.id),
+          (select coalesce(sum(a.version), 0) from applications a where a.customer_id = customers.id),
           (select count(*) || '-' || count(*) filter (where d.status = 'ready') || '-' || count(*) filter (where d.status = 'failed')
-             from documents d where d.customer_id = c.id)) as revision
-        from customers c where c.id = any(${sql.param(ids)})`,
+             from documents d where d.customer_id = customers.id)) as revision
+        from customers where ${isAnyOf(customers.id, ids)}`,
   );
   return new Map(rows.map(({ id, revision }) => [id, revision]));
 }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { MAX_WORKING_SET_LOANS } from '@/shared/contract/sync';
 import { memberKey } from '@/shared/sync/memberKey';
@@ -16,20 +16,21 @@ afterEach(() => server.close());
 const keyOf = ({ kind, data }) => memberKey(kind, data.id);
 
 /** A device that remembers what it was sent. Each call is one request, and counts the bytes on the wire. */
-function deviceOf(user) {
+function deviceOf(user, encodings = 'gzip') {
   const held = {};
   return async () => {
     const headers = {
       Authorization: `Bearer ${await user.token()}`,
       'Content-Type': 'application/json',
-      'Accept-Encoding': 'gzip',
+      'Accept-Encoding': encodings,
     };
     const sending = request(`${server.url}/api/sync/working-set`, { method: 'POST', headers }).end(
       JSON.stringify({ held }),
     );
     const [response] = await once(sending, 'response');
     const sent = await buffer(response);
-    const changes = JSON.parse(response.headers['content-encoding'] ? gunzipSync(sent) : sent);
+    const decode = { gzip: gunzipSync, br: brotliDecompressSync }[response.headers['content-encoding']];
+    const changes = JSON.parse(decode ? decode(sent) : sent);
     for (const record of changes.records) held[keyOf(record)] = record.revision;
     for (const key of changes.dropped) delete held[key];
     return { ...changes, keys: changes.records.map(keyOf), bytes: sent.length };
@@ -45,6 +46,10 @@ test('300 loans with their customers come in two requests and under 300 KB, and 
   expect(new Set([...first.keys, ...second.keys]).size).toBe(600);
   expect(first.bytes + second.bytes).toBeLessThan(300_000);
   expect(third).toMatchObject({ records: [], dropped: [], remaining: 0, is_complete: true });
+
+  const inBrowser = await deviceOf(server.recovery, 'gzip, deflate, br')();
+  expect(inBrowser.records).toEqual(first.records);
+  expect(inBrowser.bytes).toBeLessThan(first.bytes);
 });
 
 test('a later sync has only what changed, and drops a loan that was handed over or cured', async () => {

@@ -1,3 +1,4 @@
+import { applicationLabels } from '../applications/labels';
 import { assess, type Assessment } from '../applications/assessment';
 import type { ApplicationDetail, Step } from '../contract/applications';
 import { type Block, type DocumentContent, facts, heading, paragraph, type Table } from './content';
@@ -9,15 +10,7 @@ const en = {
   title: 'Credit memorandum',
   request: 'Request',
   status: 'Status',
-  statuses: {
-    draft: 'Draft',
-    submitted: 'Submitted',
-    returned: 'Returned',
-    approved: 'Approved',
-    rejected: 'Rejected',
-    withdrawn: 'Withdrawn',
-    disbursed: 'Disbursed',
-  },
+  statuses: applicationLabels.en.statuses,
   levels: 'Approval levels done',
   officer: 'Loan officer',
   turnaround: 'Turnaround in days',
@@ -53,15 +46,7 @@ const es: typeof en = {
   title: 'Memorando de crédito',
   request: 'Solicitud',
   status: 'Estado',
-  statuses: {
-    draft: 'Borrador',
-    submitted: 'Enviada',
-    returned: 'Devuelta',
-    approved: 'Aprobada',
-    rejected: 'Rechazada',
-    withdrawn: 'Retirada',
-    disbursed: 'Desembolsada',
-  },
+  statuses: applicationLabels.es.statuses,
   levels: 'Niveles de aprobación cumplidos',
   officer: 'Oficial de crédito',
   turnaround: 'Tiempo de respuesta en días',

@@ -1,3 +1,4 @@
+import { applicationLabels } from '../applications/labels';
 import type { Block, DocumentContent } from './content';
 import { formatsOf, type Issue } from './formats';
 
@@ -10,8 +11,8 @@ const en = {
   signedFor: (institution: string): string => `For ${institution}`,
   months: (count: number): string => (count === 1 ? '1 month' : `${count} months`),
   yearly: (rate: string): string => `${rate} a year`,
-  products: { term_loan: 'Term loan', overdraft: 'Overdraft', mortgage: 'Mortgage' },
-  collateralTypes: { property: 'Property', vehicle: 'Vehicle', deposit: 'Deposit', guarantee: 'Guarantee' },
+  products: applicationLabels.en.products,
+  collateralTypes: applicationLabels.en.collateralTypes,
   application: 'Application',
   customerNumber: 'Customer number',
   nationalId: 'National ID',
@@ -41,8 +42,8 @@ const es: typeof en = {
   signedFor: (institution) => `Por ${institution}`,
   months: (count) => (count === 1 ? '1 mes' : `${count} meses`),
   yearly: (rate) => `${rate} anual`,
-  products: { term_loan: 'Préstamo a plazo', overdraft: 'Sobregiro', mortgage: 'Hipoteca' },
-  collateralTypes: { property: 'Inmueble', vehicle: 'Vehículo', deposit: 'Depósito', guarantee: 'Aval' },
+  products: applicationLabels.es.products,
+  collateralTypes: applicationLabels.es.collateralTypes,
   application: 'Solicitud',
   customerNumber: 'Número de cliente',
   nationalId: 'Documento de identidad',

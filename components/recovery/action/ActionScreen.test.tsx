@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { answerAlerts, openAppAs, press, type, users } from '@/lib/testing';
 import { loanRecord, startFakeBook, withAction } from '../testing/fakeBook';
 
@@ -36,6 +36,25 @@ test('an edit sends only what changed', async () => {
 
   await waitFor(() => expect(api.callsTo('editRecoveryAction')).toHaveLength(1));
   expect(api.callsTo('editRecoveryAction')[0].body).toEqual({ notes: 'Bring the statement', version: 1 });
+});
+
+test('an edit that meets a colleague’s shows both notes, and sends the chosen one on the newer version', async () => {
+  const { api, loan } = await openPlanAs(users.recovery);
+  api.offline = true;
+  await press('Edit');
+  await type('Notes', 'Bring the statement');
+  await press('Save');
+  await screen.findByText('Waiting to sync');
+  Object.assign(loan.recovery_actions[0], { notes: 'Bring a witness', version: 2, edited_version: 2 });
+  api.offline = false;
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+  await press('Compare changes');
+  expect(await screen.findByRole('radio', { name: /Bring the statement/, checked: true })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /Bring a witness/, checked: false })).toBeOnTheScreen();
+  await press('Save choices');
+
+  await waitFor(() => expect(loan.recovery_actions[0]).toMatchObject({ notes: 'Bring the statement', version: 3 }));
 });
 
 test('leaving the editor asks before typed notes are lost', async () => {

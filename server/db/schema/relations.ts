@@ -2,11 +2,14 @@ import { relations } from 'drizzle-orm';
 import { users } from './accounts';
 import { applications, approvalSteps, collateral } from './applications';
 import { customers } from './customers';
+import { documents } from './documents';
 import { installments, loans, payments } from './loans';
+import { loanEvents, promises, recoveryActions } from './recovery';
 
 export const customerRelations = relations(customers, ({ many }) => ({
   applications: many(applications),
   loans: many(loans),
+  documents: many(documents),
 }));
 
 export const applicationRelations = relations(applications, ({ one, many }) => ({
@@ -14,6 +17,7 @@ export const applicationRelations = relations(applications, ({ one, many }) => (
   owner: one(users, { fields: [applications.owner_id], references: [users.id] }),
   collateral: many(collateral),
   steps: many(approvalSteps),
+  documents: many(documents),
 }));
 
 export const collateralRelations = relations(collateral, ({ one }) => ({
@@ -29,6 +33,9 @@ export const loanRelations = relations(loans, ({ one, many }) => ({
   application: one(applications, { fields: [loans.application_id], references: [applications.id] }),
   installments: many(installments),
   payments: many(payments),
+  recovery_actions: many(recoveryActions),
+  promises: many(promises),
+  events: many(loanEvents),
 }));
 
 export const installmentRelations = relations(installments, ({ one }) => ({
@@ -37,4 +44,21 @@ export const installmentRelations = relations(installments, ({ one }) => ({
 
 export const paymentRelations = relations(payments, ({ one }) => ({
   loan: one(loans, { fields: [payments.loan_id], references: [loans.id] }),
+}));
+
+export const actionRelations = relations(recoveryActions, ({ one }) => ({
+  loan: one(loans, { fields: [recoveryActions.loan_id], references: [loans.id] }),
+}));
+
+export const promiseRelations = relations(promises, ({ one }) => ({
+  loan: one(loans, { fields: [promises.loan_id], references: [loans.id] }),
+}));
+
+export const eventRelations = relations(loanEvents, ({ one }) => ({
+  loan: one(loans, { fields: [loanEvents.loan_id], references: [loans.id] }),
+}));
+
+export const documentRelations = relations(documents, ({ one }) => ({
+  application: one(applications, { fields: [documents.application_id], references: [applications.id] }),
+  customer: one(customers, { fields: [documents.customer_id], references: [customers.id] }),
 }));

@@ -1,3 +1,5 @@
+import { applicationLabels } from '@/shared/applications/labels';
+
 export const applications = {
   title: 'Application',
   unnumbered: 'New application',
@@ -19,15 +21,7 @@ export const applications = {
     next: 'Next in queue',
     waiting: 'waiting {{days}} days',
   },
-  status: {
-    draft: 'Draft',
-    submitted: 'Submitted',
-    returned: 'Returned',
-    approved: 'Approved',
-    rejected: 'Rejected',
-    withdrawn: 'Withdrawn',
-    disbursed: 'Disbursed',
-  },
+  status: applicationLabels.en.statuses,
   fields: {
     product: 'Product',
     amount: 'Amount',

@@ -1,3 +1,5 @@
+import { applicationLabels } from '@/shared/applications/labels';
+
 export const common = {
   appName: 'Credit Risk Management',
   back: 'Back',
@@ -33,8 +35,8 @@ export const common = {
   notFound: { title: 'There is no such page', home: 'Go to Home' },
   crashed: { title: 'This screen stopped working', text: 'Saved work is safe. Try opening it again.' },
   roles: { officer: 'Loan officer', approver: 'Credit approver', recovery: 'Recovery officer' },
-  products: { term_loan: 'Term loan', overdraft: 'Overdraft', mortgage: 'Mortgage' },
-  collateralTypes: { property: 'Property', vehicle: 'Vehicle', deposit: 'Deposit', guarantee: 'Guarantee' },
+  products: applicationLabels.en.products,
+  collateralTypes: applicationLabels.en.collateralTypes,
   tabs: {
     home: 'Home',
     customers: 'Customers',

@@ -1,3 +1,4 @@
+import { applicationLabels } from '@/shared/applications/labels';
 import type { applications as english } from '../en/applications';
 
 export const applications: typeof english = {
@@ -21,15 +22,7 @@ export const applications: typeof english = {
     next: 'Siguiente de la cola',
     waiting: '{{days}} días en espera',
   },
-  status: {
-    draft: 'Borrador',
-    submitted: 'Enviada',
-    returned: 'Devuelta',
-    approved: 'Aprobada',
-    rejected: 'Rechazada',
-    withdrawn: 'Retirada',
-    disbursed: 'Desembolsada',
-  },
+  status: applicationLabels.es.statuses,
   fields: {
     product: 'Producto',
     amount: 'Importe',

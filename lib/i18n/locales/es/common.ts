@@ -1,3 +1,4 @@
+import { applicationLabels } from '@/shared/applications/labels';
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
@@ -35,8 +36,8 @@ export const common: typeof english = {
   notFound: { title: 'Esta página no existe', home: 'Ir a Inicio' },
   crashed: { title: 'Esta pantalla dejó de funcionar', text: 'Lo guardado está a salvo. Intente abrirla de nuevo.' },
   roles: { officer: 'Oficial de crédito', approver: 'Aprobador de crédito', recovery: 'Gestor de cobranza' },
-  products: { term_loan: 'Préstamo a plazo', overdraft: 'Sobregiro', mortgage: 'Hipoteca' },
-  collateralTypes: { property: 'Inmueble', vehicle: 'Vehículo', deposit: 'Depósito', guarantee: 'Aval' },
+  products: applicationLabels.es.products,
+  collateralTypes: applicationLabels.es.collateralTypes,
   tabs: {
     home: 'Inicio',
     customers: 'Clientes',
