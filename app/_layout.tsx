@@ -5,8 +5,12 @@ import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { KeyboardProvider } from '@/components/ui/Keyboard';
 import { DataProvider } from '@/hooks/data';
+import { restoreSession } from '@/lib/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/DeadEnds';
+
+// The disk is read while the router starts.
+void restoreSession();
 
 export default function RootLayout(): ReactElement {
   return (

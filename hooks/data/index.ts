@@ -1,7 +1,7 @@
 export { randomUUID as newId } from 'expo-crypto';
 export { serverNow } from '@/lib/api';
 export { DataProvider } from './DataProvider';
-export { createDraft, queueWrite, settleDraft, useDraftSaver, useWriteState, type WriteState } from './queuedWrites';
+export { createDraft, queueWrite, useDraftSaver, useWriteState, type WriteState } from './queuedWrites';
 export { useList, type List, type ListName } from './useList';
 export { useOnlineWrite, type OnlineWrite } from './useOnlineWrite';
 export { useRead, type Read, type ReadOptions } from './useRead';

@@ -25,11 +25,6 @@ export async function queueWrite<Name extends RecoveryWriteName>(
   return currentAccount().workspace.queueRecoveryWrite(name, call, loan);
 }
 
-/** Sends an application's unsent changes and gives its version, for an action taken outside the editor. */
-export async function settleDraft({ id, version }: Pick<ApplicationDetail, 'id' | 'version'>): Promise<number> {
-  return currentAccount().workspace.settle(id, version);
-}
-
 /** `application` is read once, when the editor opens. */
 export function useDraftSaver(application: ApplicationDetail): SaveState & Pick<DraftSaver, 'save' | 'settle'> {
   const { workspace } = useOpenAccount();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { DocumentFailure, DocumentRecord, DocumentRequest } from '@/shared/contract/documents';
 import type { DocumentKind } from '@/shared/documents/vocabulary';
 import type { Page, PageQuery } from '@/shared/contract/fields';

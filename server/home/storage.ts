@@ -39,7 +39,7 @@ const readOwnWork = preparedRows('home_own_work', (db) => {
       .where(mine(status))
       .orderBy(desc(applications.updated_at))
       .limit(NEEDS_YOU_LENGTH);
-  return unionAll(latest('returned'), latest('approved'), latest('draft'));
+  return unionAll(latest('returned'), latest('approved'), latest('draft')).limit(NEEDS_YOU_LENGTH);
 });
 
 export async function loadHome(scope: Scope): Promise<Home> {

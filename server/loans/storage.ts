@@ -14,16 +14,10 @@ export type LoanRow = typeof loans.$inferSelect;
 
 const isLoan = eq(loans.id, sql.placeholder('id'));
 const lockRow = prepared('lock_loan', (db) => db.select().from(loans).where(isLoan).for('no key update'));
-const touchRow = prepared('touch_loan', (db) => db.update(loans).set({ revision: loans.revision }).where(isLoan));
 
 /** Every write to a loan or its parts takes this lock first. */
 export async function lockLoan(db: Db, id: string): Promise<LoanRow> {
   return found(await lockRow(db).execute({ id }));
-}
-
-/** Raises the loan's revision, after a change to one of its parts. */
-export async function touchLoan(db: Db, id: string): Promise<void> {
-  await touchRow(db).execute({ id });
 }
 
 type NewLoan = Pick<

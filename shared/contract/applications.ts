@@ -39,7 +39,6 @@ const collateralItemSchema = z.object({
 export type CollateralItem = z.infer<typeof collateralItemSchema>;
 
 export const collateralSchema = collateralItemSchema.extend({ application_id: idSchema });
-export type Collateral = z.infer<typeof collateralSchema>;
 
 /** What the officer fills in. In a draft any of it may be missing or out of range. */
 export const termsSchema = z.object({

@@ -44,7 +44,6 @@ export const NOTICE_STAGES = ['reminder', 'demand', 'final'] as const;
 export type NoticeStage = (typeof NOTICE_STAGES)[number];
 
 export const NOTICE_CHANNELS = ['hand', 'post', 'courier', 'email', 'sms'] as const;
-export type NoticeChannel = (typeof NOTICE_CHANNELS)[number];
 
 /** What each type of action records beyond its result. */
 export const DETAILS_BY_TYPE = {
@@ -57,7 +56,6 @@ export const DETAILS_BY_TYPE = {
 
 /** Results after which the next call or visit deserves a second thought. */
 export const SENSITIVE_RESULTS = ['dispute', 'hardship', 'deceased', 'wrong_number'] as const;
-export type SensitiveResult = (typeof SENSITIVE_RESULTS)[number];
 
 export const CONTACT_WARNINGS = ['outside_hours', 'call_cap', ...SENSITIVE_RESULTS, 'no_notice_delivered'] as const;
 export type ContactWarning = (typeof CONTACT_WARNINGS)[number];
