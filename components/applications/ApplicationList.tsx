@@ -11,7 +11,7 @@ import { ApplicationScreen } from './ApplicationScreen';
 export function BesideApplication({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation('applications');
   return (
-    <ListDetail path="/applications" placeholder={t('choose')} renderDetail={(id) => <ApplicationScreen id={id} />}>
+    <ListDetail kind="application" placeholder={t('choose')} renderDetail={(id) => <ApplicationScreen id={id} />}>
       {children}
     </ListDetail>
   );

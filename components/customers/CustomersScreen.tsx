@@ -17,7 +17,7 @@ import { NewCustomerButton } from './NewCustomerButton';
 export function CustomersScreen(): ReactElement {
   const { t } = useTranslation('customers');
   return (
-    <ListDetail path="/customers" placeholder={t('choose')} renderDetail={(id) => <CustomerScreen id={id} />}>
+    <ListDetail kind="customer" placeholder={t('choose')} renderDetail={(id) => <CustomerScreen id={id} />}>
       <CustomerList />
     </ListDetail>
   );

@@ -20,7 +20,7 @@ const STATUS_FILTERS = ['active', 'overdue', 'closed', 'written_off'] as const;
 export function LoansScreen(): ReactElement {
   const { t } = useTranslation('loans');
   return (
-    <ListDetail path="/loans" placeholder={t('choose')} renderDetail={(id) => <LoanScreen id={id} />}>
+    <ListDetail kind="loan" placeholder={t('choose')} renderDetail={(id) => <LoanScreen id={id} />}>
       <LoanList />
     </ListDetail>
   );

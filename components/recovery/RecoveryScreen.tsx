@@ -22,7 +22,7 @@ const countText = (count: number): string => (count < COUNT_CAP ? String(count) 
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation('loans');
   return (
-    <ListDetail path="/loans" placeholder={t('choose')} renderDetail={(id) => <LoanScreen id={id} />}>
+    <ListDetail kind="loan" placeholder={t('choose')} renderDetail={(id) => <LoanScreen id={id} />}>
       <WorkLists />
     </ListDetail>
   );

@@ -36,7 +36,7 @@ interface Props {
 export function WorkCard({ item, assignment, onRecord }: Props): ReactElement {
   const { t } = useTranslation(['recovery', 'loans']);
   const [format, today] = [useFormat(), useToday()];
-  const { open, selectedId } = useListDetail();
+  const { preload, open, selectedId } = useListDetail();
   const { warningsFor } = useFairContact();
   const about = { loanId: item.id, customerName: item.customer_name };
   const type = likelyType(item.next_action, today);
@@ -45,7 +45,7 @@ export function WorkCard({ item, assignment, onRecord }: Props): ReactElement {
 
   return (
     <Card testID="work-card" selected={item.id === selectedId}>
-      <Touchable onPress={() => open(item.id)} style={styles.body}>
+      <Touchable onPressIn={() => preload(item.id)} onPress={() => open(item.id)} style={styles.body}>
         <Row top wrap spread gap="xs">
           <Column gap="none" style={styles.name}>
             <Text variant="strong">{item.customer_name}</Text>

@@ -15,6 +15,7 @@ interface CardProps {
   accent?: Tone;
   /** Makes the whole card one button, so it must hold no other. */
   onPress?: () => void;
+  onPressIn?: () => void;
   /** Marks the card whose detail is open beside the list. */
   selected?: boolean;
   accessibilityLabel?: string;
@@ -23,7 +24,7 @@ interface CardProps {
 }
 
 export function Card(props: CardProps): ReactElement {
-  const { children, title, trailing, accent, onPress, selected, accessibilityLabel, style, testID } = props;
+  const { children, title, trailing, accent, onPress, onPressIn, selected, accessibilityLabel, style, testID } = props;
   const look = [
     styles.card,
     accent && { borderLeftWidth: 3, borderLeftColor: tones[accent].ink },
@@ -44,7 +45,7 @@ export function Card(props: CardProps): ReactElement {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} aria-label={accessibilityLabel} style={look} testID={testID}>
+    <Touchable onPress={onPress} onPressIn={onPressIn} aria-label={accessibilityLabel} style={look} testID={testID}>
       {content}
     </Touchable>
   ) : (

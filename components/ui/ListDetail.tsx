@@ -2,6 +2,8 @@ import { router, useFocusEffect, type Href } from 'expo-router';
 import { useCallback, useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors, layout } from '@/constants/theme';
+import { usePreload } from '@/hooks/data';
+import type { SyncKind } from '@/shared/contract/sync';
 import { EmptyState } from './EmptyState';
 import { Header } from './Header';
 import { PaneContext, type Pane } from './pane';
@@ -11,24 +13,24 @@ interface Props {
   children: ReactNode;
   /** The record's `Screen`. */
   renderDetail: (id: string) => ReactNode;
-  /** The record's own route is this path followed by its id. */
-  path: `/${string}`;
+  kind: SyncKind;
   /** Shown beside the list until a record is chosen. */
   placeholder: string;
 }
 
 /** A list beside its detail on a wide screen. Turning the device narrow keeps the open detail and its state. */
-export function ListDetail({ children, renderDetail, path, placeholder }: Props): ReactElement {
+export function ListDetail({ children, renderDetail, kind, placeholder }: Props): ReactElement {
   const split = useWindowDimensions().width >= layout.wide;
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const preload = usePreload(kind);
   const detailOnly = !split && selectedId !== null;
 
   const panes = useMemo(() => {
     const open = (id: string): void =>
-      split || selectedId ? setSelectedId(id) : router.push(`${path}/${id}` satisfies Href);
-    const shared = { split, selectedId, open, close: () => setSelectedId(null) };
+      split || selectedId ? setSelectedId(id) : router.push(`/${kind}s/${id}` satisfies Href);
+    const shared = { split, selectedId, preload, open, close: () => setSelectedId(null) };
     return { list: { ...shared, side: 'list' }, detail: { ...shared, side: 'detail' } } as const;
-  }, [split, selectedId, path]);
+  }, [split, selectedId, kind, preload]);
 
   useFocusEffect(
     useCallback(() => {

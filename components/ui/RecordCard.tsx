@@ -7,9 +7,9 @@ export const RECORD_CARD_HEIGHT = 84;
 
 /** A row of a `ListDetail`'s list, which opens its record. */
 export function RecordCard({ id, children }: { id: string; children: ReactNode }): ReactElement {
-  const { open, selectedId } = useListDetail();
+  const { preload, open, selectedId } = useListDetail();
   return (
-    <Card onPress={() => open(id)} selected={id === selectedId}>
+    <Card onPressIn={() => preload(id)} onPress={() => open(id)} selected={id === selectedId}>
       {children}
     </Card>
   );

@@ -5,6 +5,8 @@ export interface Pane {
   /** Both panes are in view. */
   split: boolean;
   selectedId: string | null;
+  /** Call it when a finger comes down on a record's row. */
+  preload: (id: string) => void;
   /** Shows a record: beside the list on a wide screen, and as a screen of its own otherwise. */
   open: (id: string) => void;
   close: () => void;

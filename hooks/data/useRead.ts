@@ -70,7 +70,7 @@ export function useRead<Name extends EndpointName>(
   // What the device holds is drawn first, and the request follows.
   const isSettled = useSettledInView(focus);
   const mayFetch = enabled && isOnline && !isUnsent;
-  const isActive = mayFetch && (view ? isSettled : focus.isInView());
+  const isActive = mayFetch && (view || missing.length > 0 ? isSettled : focus.isInView());
   const {
     error,
     isFetching,

@@ -49,8 +49,8 @@ function segmentsOf(shape: Shape): Segment[] {
   if (shape.wordCount === 0 || byStatus.length === 0)
     return byStatus.map((segment) => ({ ...segment, where: and(segment.where, whose) }));
   const ranks = searchSegments(loans, shape.wordCount, and(whose, or(...byStatus.map(({ where }) => where))));
-  // Whether the name or the band narrows the search more depends on both.
-  return shape.dpd_band ? ranks.map((rank) => ({ ...rank, isPlannedAnew: true })) : ranks;
+  // Whether the text or a narrow filter does more to shorten the search depends on the text.
+  return shape.dpd_band || shape.assignee === 'me' ? ranks.map((rank) => ({ ...rank, isPlannedAnew: true })) : ranks;
 }
 
 const readLoans = pagedList({ table: loans, columns: { ...loanColumns, arrears: arrearsOn(today) } }, segmentsOf);

@@ -1,4 +1,4 @@
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { deflate, inflate } from '../device/deflate';
 import type { Cipher } from '../ports';
 
 /** Raise this when a stored shape changes. Cache of another version is dropped; unsent work is kept and reported. */
@@ -9,7 +9,7 @@ export const FORMAT_VERSION = 1;
  * The time is in the clear so that eviction can weigh the locked caches of other users.
  */
 export async function sealRecord(cipher: Cipher, record: unknown, writtenAt: number): Promise<string> {
-  const sealed = await cipher.seal(deflateSync(strToU8(JSON.stringify(record)), { level: 3, mem: 4 }));
+  const sealed = await cipher.seal(await deflate(JSON.stringify(record)));
   return `${FORMAT_VERSION}:${Math.round(writtenAt)}:${sealed}`;
 }
 
@@ -18,7 +18,7 @@ export async function openRecord<T>(cipher: Cipher, stored: string): Promise<T |
   const [version, , sealed] = stored.split(':');
   if (Number(version) !== FORMAT_VERSION || !sealed) return null;
   try {
-    return JSON.parse(strFromU8(inflateSync(await cipher.open(sealed)))) as T;
+    return JSON.parse(await inflate(await cipher.open(sealed))) as T;
   } catch {
     return null;
   }
