@@ -4,6 +4,7 @@ import type { TermsErrors } from '@/shared/applications/validation';
 import type { ApplicationDetail } from '@/shared/contract/applications';
 import { useDraftSaver, useOnlineWrite } from './data';
 import { useLanguage } from './useLanguage';
+import { useSubmit } from './useSubmit';
 
 export interface DraftForm {
   text: DraftText;
@@ -26,7 +27,7 @@ export function useDraftForm(application: ApplicationDetail, onTouch: () => void
   const saver = useDraftSaver(application);
   const submission = useOnlineWrite('submitApplication');
   const [text, setText] = useState(() => draftTextOf(application, language));
-  const [submitting, setSubmitting] = useState<{ active: boolean; error?: unknown }>({ active: false });
+  const submitting = useSubmit();
   // Two changes can arrive before the form draws again.
   const latest = useRef(text);
   const { terms, errors } = useMemo(() => readDraftText(text, language), [text, language]);
@@ -39,17 +40,9 @@ export function useDraftForm(application: ApplicationDetail, onTouch: () => void
     void saver.save(readDraftText(latest.current, language).terms);
   }
 
-  async function submit(): Promise<boolean> {
+  function submit(): Promise<boolean> {
     onTouch();
-    setSubmitting({ active: true });
-    try {
-      await submission.run({ id: application.id, body: { version: await saver.settle() } });
-      setSubmitting({ active: false });
-      return true;
-    } catch (error) {
-      setSubmitting({ active: false, error });
-      return false;
-    }
+    return submitting.run(async () => submission.run({ id: application.id, body: { version: await saver.settle() } }));
   }
 
   return {
@@ -61,7 +54,7 @@ export function useDraftForm(application: ApplicationDetail, onTouch: () => void
     saveError: saver.error,
     saveAgain: () => change({}),
     submit,
-    isSubmitting: submitting.active,
+    isSubmitting: submitting.isBusy,
     submitError: submitting.error,
   };
 }

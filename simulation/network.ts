@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { SERVER_TIME_HEADER } from '@/lib/api/client';
 import { MAX_SERVER_FAILURES } from '@/lib/offline/outbox/replay';
-import type { Dice } from './dice';
+import type { Dice } from '@/scripts/dice';
 import { count, type Tally } from './tally';
 
 const FAULTS = [

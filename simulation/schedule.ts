@@ -2,10 +2,10 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { ApiError, UnreachableError } from '@/lib/api/errors';
 import { StorageError } from '@/lib/offline/errors';
 import { isConflict, sendableOf, type Write } from '@/lib/offline/outbox/write';
+import { Dice } from '@/scripts/dice';
 import type { TestServer, TestUser } from '@/server/testing';
 import { addDays } from '@/shared/days';
 import { Device, type Run } from './device';
-import { Dice } from './dice';
 import { Judge, markerOf, markersIn } from './judge';
 import { Network } from './network';
 import { count, type Tally } from './tally';
@@ -119,7 +119,7 @@ export async function runSchedule(
 
   async function settleParked(run: Run): Promise<void> {
     const { workspace } = run;
-    const write = dice.pick(workspace.outbox.writes.filter(({ refusal }) => refusal));
+    const write = dice.pickIfAny(workspace.outbox.writes.filter(({ refusal }) => refusal));
     if (!write) return;
     run.editor = undefined;
     if (!isConflict(write) && dice.chance(70)) return workspace.outbox.retry(write.id);
@@ -142,14 +142,14 @@ export async function runSchedule(
   network.isFaulty = true;
   for (let step = 1; step <= STEPS; step++) {
     clock.advance({ ms: millisecondsInMinute });
-    const device = dice.pick(devices) as Device;
+    const device = dice.pick(devices);
     const tasks = {
       save: (run: Run) => save(run, markerOf(device.name, step)),
       flush: (run: Run) => run.workspace.flush(),
       refresh,
       settleParked,
     };
-    const task = dice.pick(TASK_MIX) ?? 'save';
+    const task = dice.pick(TASK_MIX);
     const { capacity } = device.disk;
     if (dice.chance(DISK_FULL_PERCENT)) {
       device.disk.capacity = 0;

@@ -3,10 +3,10 @@ import { DraftSaver } from '@/lib/offline/draftSaver';
 import { compareAction, compareDraft, keepingWhole, type Replacement } from '@/lib/offline/outbox/resolution';
 import type { Write } from '@/lib/offline/outbox/write';
 import { readView } from '@/lib/offline/testing/readView';
+import type { Dice } from '@/scripts/dice';
 import type { Customer } from '@/shared/contract/customerRecord';
 import { addDays } from '@/shared/days';
 import type { Run } from './device';
-import type { Dice } from './dice';
 import type { ServerRecord } from './judge';
 
 /** What one kind of user does. */
@@ -35,7 +35,7 @@ export function officerWork({ dice, sql }: Setting, customer: Customer): Work {
     async save(run, marker) {
       const { workspace } = run;
       if (!run.editor || dice.chance(40)) {
-        const id = dice.pick([...knownIds, ...workspace.outbox.writes.map(({ record }) => record.id)]);
+        const id = dice.pickIfAny([...knownIds, ...workspace.outbox.writes.map(({ record }) => record.id)]);
         const draft = id && dice.chance(80) ? (await readView(workspace, 'getApplication', { id }))?.data : undefined;
         if (!draft) return workspace.createDraft(customer, { purpose: marker }).then(() => 'saved');
         run.editor = { saver: new DraftSaver(workspace, draft), purpose: draft.purpose };
@@ -68,7 +68,7 @@ export function recoveryWork({ dice, sql }: Setting, loanId: string, notARecover
       if (!loan) return 'nothing to do';
       const open = loan.recovery_actions.filter(({ status }) => status !== 'cancelled');
       const action = dice.chance(70)
-        ? dice.pick(open.sort((a, b) => a.created_at.localeCompare(b.created_at) || a.type.localeCompare(b.type)))
+        ? dice.pickIfAny(open.sort((a, b) => a.created_at.localeCompare(b.created_at) || a.type.localeCompare(b.type)))
         : undefined;
       const inAWeek = addDays(workspace.viewer.calendar.dayOf(workspace.ports.now()), 7);
       const execution = {

@@ -17,7 +17,7 @@ import { ApiError } from '@/lib/api';
 import { signInSchema } from '@/shared/contract/auth';
 import { fieldCodesOf, type FieldCodes } from '@/shared/problem';
 
-const isRefusal = (error: unknown): boolean => error instanceof ApiError && [401, 403].includes(error.status);
+const isWrongCredentials = (error: unknown): boolean => error instanceof ApiError && [401, 403].includes(error.status);
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
@@ -102,7 +102,7 @@ function SignInForm(): ReactElement {
       />
       {attempt.error ? (
         <Text variant="strong" tone="danger" role="alert" aria-live="polite">
-          {isRefusal(attempt.error) ? message('wrong_credentials') : errorText(attempt.error)}
+          {isWrongCredentials(attempt.error) ? message('wrong_credentials') : errorText(attempt.error)}
         </Text>
       ) : null}
       <Button label={t('signIn')} busy={attempt.busy} onPress={submit} />

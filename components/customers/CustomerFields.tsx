@@ -7,10 +7,8 @@ import type { CustomerForm } from '@/hooks/useCustomerForm';
 import { useMessage } from '@/hooks/useErrorText';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { CustomerText } from '@/lib/forms/customerForm';
-import { CUSTOMER_TYPES } from '@/shared/contract/customerRecord';
+import { CUSTOMER_TYPES, RISK_GRADES } from '@/shared/contract/customerRecord';
 import { SECTORS, sectorLabel } from './sectors';
-
-const GRADES = Array.from({ length: 10 }, (_, index) => String(index + 1));
 
 export function CustomerFields({ form }: { form: CustomerForm }): ReactElement {
   const { t } = useTranslation('customers');
@@ -47,7 +45,7 @@ export function CustomerFields({ form }: { form: CustomerForm }): ReactElement {
         <AmountField {...field('monthly_income')} />
         <SelectField
           {...field('risk_grade')}
-          options={[notGiven, ...GRADES.map((value) => ({ value, label: value }))]}
+          options={[notGiven, ...RISK_GRADES.map(String).map((value) => ({ value, label: value }))]}
         />
       </Card>
     </>

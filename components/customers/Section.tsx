@@ -1,12 +1,10 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { FirstFew } from '@/components/loans/FirstFew';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { FirstFew } from '@/components/ui/FirstFew';
 import { Divider } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/hooks/useTranslation';
-
-const SHOWN_AT_FIRST = 5;
 
 type ListName = 'applications' | 'loans' | 'collateral';
 
@@ -51,7 +49,7 @@ export function ListSection<Item extends { id: string }>({
     <Section name={name} count={items.length}>
       <FirstFew
         items={items}
-        count={SHOWN_AT_FIRST}
+
         renderItem={(item) => (
           <Fragment key={item.id}>
             <Divider />

@@ -11,7 +11,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { Loan } from '@/shared/contract/loans';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
 import { mayGenerate, noticeLetterRefusal } from '@/shared/documents/rules';
-import { DocumentRows } from './DocumentRows';
+import { documentRow } from './DocumentRow';
 
 interface Props {
   action: RecoveryAction;
@@ -54,7 +54,7 @@ function NoticeLetters({ action, loan }: Props): ReactElement {
         />
       )}
       <ErrorNotice error={create.error} onRetry={generate} />
-      <DocumentRows documents={letters.items} />
+      {letters.items.map(documentRow)}
       <BusyOverlay visible={create.isPending} />
     </Card>
   );

@@ -5,6 +5,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Notice } from '@/components/ui/Notice';
 import { Pills, type Option } from '@/components/ui/Pills';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitError } from '@/components/ui/SubmitError';
 import { TextField } from '@/components/ui/TextField';
 import { newId, useOnline, useOnlineWrite, useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
@@ -14,10 +15,10 @@ import { readPayment, type PaymentText } from '@/lib/forms/paymentForm';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { LoanDetail } from '@/shared/contract/loans';
 import { unpaidCents } from '@/shared/loans/delinquency';
+import { MAX_REFERENCE_LENGTH } from '@/shared/loans/vocabulary';
 import { toCents } from '@/shared/money';
 import { Problem } from '@/shared/problem';
 import { PaymentPreview, SettlementPreview } from './PaymentPreview';
-import { SubmitError } from './SubmitError';
 
 interface Props {
   loan: LoanDetail;
@@ -101,7 +102,7 @@ export function PaymentSheet({ loan, settle, onClose }: Props): ReactElement {
         hint={t('payment.referenceHint')}
         autoCapitalize="characters"
         autoCorrect={false}
-        maxLength={100}
+        maxLength={MAX_REFERENCE_LENGTH}
         value={text.reference}
         error={submission.errorOf('reference')}
         onChange={(reference) => change({ reference })}

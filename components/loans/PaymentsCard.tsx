@@ -2,8 +2,10 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FirstFew } from '@/components/ui/FirstFew';
 import { Divider } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { ReasonSheet } from '@/components/ui/ReasonSheet';
 import { Text } from '@/components/ui/Text';
 import { useOnline, useOnlineWrite } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,8 +14,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/lib/i18n/joinParts';
 import type { LoanDetail, Payment } from '@/shared/contract/loans';
 import { reversalRefusal } from '@/shared/loans/payments';
-import { FirstFew } from './FirstFew';
-import { ReasonSheet } from './ReasonSheet';
 
 const FIRST_PAYMENTS = 4;
 

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { FirstFew } from '@/components/loans/FirstFew';
 import { WaitingMark } from '@/components/sync/WaitingMark';
 import { Badge } from '@/components/ui/Badge';
 import { Inset } from '@/components/ui/Card';
+import { FirstFew } from '@/components/ui/FirstFew';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';

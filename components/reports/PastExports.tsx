@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DocumentRows } from '@/components/documents/DocumentRows';
+import { documentRow } from '@/components/documents/DocumentRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { NotLoaded } from '@/components/ui/Loaded';
@@ -16,7 +16,7 @@ export function PastExports(): ReactElement {
     <Card title={t('pastExports')} testID="documents">
       {exports.status !== 'ready' && <NotLoaded read={exports} />}
       {exports.status === 'ready' && exports.items.length === 0 && <Text tone="neutral">{t('noExports')}</Text>}
-      <DocumentRows documents={exports.items} />
+      {exports.items.map(documentRow)}
       {exports.hasMore && (
         <Button variant="plain" label={t('older')} busy={exports.isLoadingMore} onPress={exports.loadMore} />
       )}

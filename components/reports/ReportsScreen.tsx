@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { openDocument } from '@/components/documents/DocumentRows';
+import { openDocument } from '@/components/documents/DocumentRow';
 import { BusyOverlay } from '@/components/ui/BusyOverlay';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';

@@ -2,16 +2,14 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Sheet } from '@/components/ui/Sheet';
+import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, tones } from '@/constants/theme';
-import { useAccount, useClock, useOnline, useSession } from '@/hooks/data';
+import { useClock, useOnline, useSession } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { RenewSheet } from './RenewSheet';
 import { Strip } from './Strip';
 
 /** Minutes before the end. A warning that was put off comes back at the next. */
@@ -44,36 +42,6 @@ export function SessionWarning(): ReactElement | null {
         <IconButton plain icon="close" label={t('session.later')} onPress={() => setPutOff(identity)} />
       </Strip>
     </View>
-  );
-}
-
-function RenewSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['sync', 'auth']);
-  const { signIn } = useSession();
-  const { email } = useAccount().user;
-  const [password, setPassword] = useState('');
-  const [attempt, setAttempt] = useState<{ busy?: boolean; error?: unknown }>({});
-
-  function submit(): void {
-    setAttempt({ busy: true });
-    signIn(email, password).then(onClose, (error: unknown) => setAttempt({ error }));
-  }
-
-  return (
-    <Sheet title={t('session.renew')} subtitle={email} busy={attempt.busy} onClose={onClose}>
-      <TextField
-        label={t('auth:password')}
-        value={password}
-        onChange={setPassword}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <ErrorNotice error={attempt.error} />
-      <Button label={t('auth:signIn')} busy={attempt.busy} onPress={submit} />
-    </Sheet>
   );
 }
 

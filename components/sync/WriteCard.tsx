@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useOnline, useSyncActions } from '@/hooks/data';
 import { useTranslation } from '@/hooks/useTranslation';
 import { isConflict, type Write } from '@/lib/offline/outbox/write';
-import { CorrectionSheet } from './CorrectionSheet';
+import { RefusedWriteSheet } from './RefusedWriteSheet';
 import { useRefusalText } from './useRefusalText';
 import { WriteSummary } from './WriteSummary';
 
@@ -59,7 +59,7 @@ export function WriteCard({ write, isHeldBack }: { write: Write; isHeldBack: boo
         )}
       </ButtonRow>
       {isCorrecting && write.kind === 'recovery' && (
-        <CorrectionSheet write={write} onClose={() => setCorrecting(false)} />
+        <RefusedWriteSheet write={write} onClose={() => setCorrecting(false)} />
       )}
     </Card>
   );

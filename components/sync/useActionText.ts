@@ -4,8 +4,9 @@ import { useRecoveryText } from '@/hooks/useRecoveryText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN } from '@/lib/i18n/format';
 import { joinParts } from '@/lib/i18n/joinParts';
-import type { ActionField, Corrections } from '@/lib/offline/outbox/resolution';
+import type { Corrections } from '@/lib/offline/outbox/resolution';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
+import type { ActionField } from '@/shared/recovery/vocabulary';
 
 const LABELS = {
   type: 'recovery:fields.type',

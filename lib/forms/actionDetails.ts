@@ -4,6 +4,7 @@ import { detailsInputSchema, type DetailsInput } from '@/shared/contract/recover
 import type { ActionDetails } from '@/shared/contract/recoveryRecords';
 import type { Language } from '@/shared/messages/define';
 import { fieldCodesOf, type FieldCodes } from '@/shared/problem';
+import { executedInOrder } from '@/shared/recovery/contact';
 import { DETAILS_BY_TYPE, NOTICE_STAGES, type ActionType } from '@/shared/recovery/vocabulary';
 
 export type DetailName = keyof ActionDetails;
@@ -31,9 +32,7 @@ export function detailsTextOf(details: ActionDetails, language: Language): Detai
 
 /** What a new action starts with: the loan's rate, the case already open, and the notice after the last delivered. */
 export function suggestedDetails({ recovery_actions, rate_pct }: LoanDetail): ActionDetails {
-  const executed = recovery_actions
-    .filter(({ status }) => status === 'executed')
-    .sort((a, b) => Date.parse(a.executed_at ?? '') - Date.parse(b.executed_at ?? ''));
+  const executed = executedInOrder(recovery_actions);
   const { counsel, case_number, amount_claimed } =
     executed.filter(({ type }) => type === 'legal').at(-1)?.details ?? {};
   const lastStage = executed.filter(({ result }) => result === 'delivered').at(-1)?.details.stage;

@@ -8,6 +8,7 @@ import type { Day } from '@/shared/days';
 import type { Language } from '@/shared/messages/define';
 import { invalid, type FieldCodes } from '@/shared/problem';
 import type { ProposedFollowUp } from '@/shared/recovery/followUp';
+import { plannedInOrder } from '@/shared/recovery/planning';
 import type { ActionResult, ActionType } from '@/shared/recovery/vocabulary';
 import { readDetails, type DetailsText } from './actionDetails';
 
@@ -47,10 +48,6 @@ export function planFulfilledBy(
   return plannedInOrder(actions).find(
     (plan) => plan.type === type && (plan.assignee_id === userId || plan.planned_on < today),
   );
-}
-
-export function plannedInOrder(actions: readonly RecoveryAction[]): RecoveryAction[] {
-  return actions.filter(({ status }) => status === 'planned').sort((a, b) => a.planned_on.localeCompare(b.planned_on));
 }
 
 interface Circumstances {

@@ -32,6 +32,9 @@ const DATE_LOCALES = { en: enUS, es };
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+/** Minutes since midnight, as 09:10. */
+export const clockText = (minute: number): string => `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
+
 export function createFormat(language: Language, calendar: Calendar, today: Day): Format {
   const dayAs = (pattern: string, day: Day): string =>
     formatDate(localDateOf(day), pattern, { locale: DATE_LOCALES[language] });
@@ -45,10 +48,7 @@ export function createFormat(language: Language, calendar: Calendar, today: Day)
     percent: (value) => (value === null ? UNKNOWN : `${format.number(value)}%`),
     day: (day) => dayAs('d MMM yyyy', day),
     shortDay: (day) => (day.slice(0, 4) === today.slice(0, 4) ? dayAs('d MMM', day) : format.day(day)),
-    time: (moment) => {
-      const minute = calendar.minuteOf(moment);
-      return `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
-    },
+    time: (moment) => clockText(calendar.minuteOf(moment)),
     dateTime: (moment) => `${format.shortDay(calendar.dayOf(moment))}, ${format.time(moment)}`,
   };
   return format;

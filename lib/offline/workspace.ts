@@ -1,4 +1,5 @@
 import { ApiError, UnreachableError } from '@/lib/api/errors';
+import { termsOf } from '@/shared/applications/changes';
 import type { Call } from '@/shared/contract';
 import type { ApplicationDetail, DraftFields } from '@/shared/contract/applications';
 import type { Customer } from '@/shared/contract/customerRecord';
@@ -86,9 +87,7 @@ export class Workspace {
       const record = withChanges(last?.kind === 'draft' ? last.record : draft, changes, this.ports.now());
       // Its creation was discarded, yet the user goes on editing.
       if (!last && version === UNSENT_VERSION) {
-        const { product, amount, term_months, rate_pct, purpose, collateral } = record;
-        const body = { product, amount, term_months, rate_pct, purpose, collateral };
-        return { kind: 'draft', name: 'createApplication', body, record };
+        return { kind: 'draft', name: 'createApplication', body: termsOf(record), record };
       }
       return { kind: 'draft', name: 'updateApplication', body: changes, record };
     });

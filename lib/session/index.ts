@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { api, ApiError, connection, credentials } from '@/lib/api';
-import { wipeDownloads } from '@/lib/documents/wipeDownloads';
+import { shelf } from '@/lib/documents/shelf';
 import { tabs } from '@/lib/offline/device/tabs';
 import { createProcessLocks } from '@/lib/offline/store/processLocks';
 import type { Session, User } from '@/shared/contract/auth';
@@ -88,7 +88,7 @@ export function signOut(): Promise<void> {
     void api.call('signOut', {}).catch(() => undefined);
     tabs.announce({ topic: 'session' });
     leave(null);
-    await Promise.all([account?.workspace.cache.wipe(), wipeDownloads()]);
+    await Promise.all([account?.workspace.cache.wipe(), shelf.wipe()]);
   });
 }
 

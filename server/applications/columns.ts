@@ -1,5 +1,5 @@
-import { getTableColumns, sql } from 'drizzle-orm';
-import { applications } from '../db/schema';
+import { asc, getTableColumns, sql } from 'drizzle-orm';
+import { applications, collateral } from '../db/schema';
 
 const { owner_ids, round_approver_ids, ...ownColumns } = getTableColumns(applications);
 
@@ -11,3 +11,6 @@ export const applicationColumns = {
 
 /** What lists leave out, as nested queries take it. */
 export const withoutParticipants = { owner_ids: false, round_approver_ids: false } as const;
+
+/** An application's collateral in a nested query, in the officer's order. */
+export const nestedCollateral = { columns: { position: false } as const, orderBy: asc(collateral.position) };

@@ -7,12 +7,13 @@ import { exposureOf } from '@/shared/loans/delinquency';
 import type { Money } from '@/shared/money';
 import { withoutCustomerKeys } from '../customers/columns';
 import { isAmongIds, prepared } from '../db/prepared';
-import { applications, approvalSteps, collateral } from '../db/schema';
+import { applications, approvalSteps } from '../db/schema';
 import { documentOf, nestedDocuments } from '../documents/storage';
 import { found } from '../http/found';
 import type { Scope } from '../http/route';
 import { arrearsOn } from '../loans/columns';
 import { nameOf } from '../users/storage';
+import { nestedCollateral } from './columns';
 import { queueHead } from './lists';
 
 const approverLimits = sql<Money[]>`to_json(array(
@@ -28,7 +29,7 @@ const findApplications = prepared('application_details', (db) =>
       approver_limits: approverLimits.as('approver_limits'),
     },
     with: {
-      collateral: { columns: { position: false }, orderBy: asc(collateral.position) },
+      collateral: nestedCollateral,
       steps: {
         columns: { version: false },
         extras: { actor_name: nameOf<string>(approvalSteps.actor_id).as('actor_name') },

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Parsed } from '@/shared/contract';
 import type { Application } from '@/shared/contract/applications';
-import type { ApplicationFilter, ApplicationStatus } from '@/shared/applications/vocabulary';
+import { STATUS_OF_FILTER, type ApplicationFilter, type ApplicationStatus } from '@/shared/applications/vocabulary';
 import type { User } from '@/shared/contract/auth';
 import type { Page, PageQuery } from '@/shared/contract/fields';
 import type { Db } from '../db/database';
@@ -12,13 +12,6 @@ import type { Scope } from '../http/route';
 import { applicationColumns } from './columns';
 
 const source = { table: applications, columns: applicationColumns };
-
-const STATUS_OF_FILTER: Record<ApplicationFilter, ApplicationStatus> = {
-  drafts: 'draft',
-  returned: 'returned',
-  submitted: 'submitted',
-  approved: 'approved',
-};
 
 /** Written into the statement, since a prepared one can use a partial index only for a constant. */
 export const hasStatus = (status: ApplicationStatus): SQL => eq(applications.status, status).inlineParams();

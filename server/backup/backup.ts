@@ -7,7 +7,7 @@ import { sql } from 'drizzle-orm';
 import { version } from '@/package.json';
 import type { Context } from '../context';
 import { readInBatches } from '../db/cursor';
-import type { Db } from '../db/database';
+import { inSnapshot, type Db } from '../db/database';
 import { syncPath } from '../db/durableFiles';
 import { OperatorError } from '../operatorError';
 import {
@@ -38,25 +38,22 @@ async function* linesOf(db: Db, manifest: Manifest, tables: TableInfo[]): AsyncG
 }
 
 async function writeSnapshot({ db, settings, clock }: Context, file: string): Promise<Manifest> {
-  return db.transaction(
-    async (snapshot) => {
-      const tables = await listTables(snapshot);
-      const manifest: Manifest = {
-        format: BACKUP_FORMAT,
-        version,
-        made_at: clock().toISOString(),
-        currency: settings.institution.currency,
-        migrations: await appliedMigrations(snapshot),
-        sequences: await sequenceValues(snapshot),
-        tables: [],
-      };
-      for (const { name } of tables) manifest.tables.push({ name, rows: await countRows(snapshot, name) });
-      const gzip = createGzip({ level: constants.Z_BEST_SPEED });
-      await pipeline(linesOf(snapshot, manifest, tables), gzip, createWriteStream(file, { mode: 0o600 }));
-      return manifest;
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  return inSnapshot(db, async (snapshot) => {
+    const tables = await listTables(snapshot);
+    const manifest: Manifest = {
+      format: BACKUP_FORMAT,
+      version,
+      made_at: clock().toISOString(),
+      currency: settings.institution.currency,
+      migrations: await appliedMigrations(snapshot),
+      sequences: await sequenceValues(snapshot),
+      tables: [],
+    };
+    for (const { name } of tables) manifest.tables.push({ name, rows: await countRows(snapshot, name) });
+    const gzip = createGzip({ level: constants.Z_BEST_SPEED });
+    await pipeline(linesOf(snapshot, manifest, tables), gzip, createWriteStream(file, { mode: 0o600 }));
+    return manifest;
+  });
 }
 
 /** Writes every row as of one moment. The file gets its name only once it is whole and on disk. */

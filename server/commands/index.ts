@@ -1,7 +1,7 @@
 import { Command, Option } from 'commander';
 import { version } from '@/package.json';
 import { ROLES } from '@/shared/contract/endpoint';
-import { DATE_ORDERS, DECIMAL_MARKS } from '../import/conventions';
+import { DATE_ORDERS, DECIMAL_MARK_NAMES } from '../import/conventions';
 import type { ImportOptions } from '../import/importFiles';
 import { OperatorError } from '../operatorError';
 import type { ExportOptions } from './export';
@@ -75,7 +75,9 @@ function addExchangeCommands(program: Command): void {
       new Option('--date-order <order>', 'for a column of dates that could be read two ways').choices(DATE_ORDERS),
     )
     .addOption(
-      new Option('--decimal-mark <mark>', 'for a column of amounts that could be read two ways').choices(DECIMAL_MARKS),
+      new Option('--decimal-mark <mark>', 'for a column of amounts that could be read two ways').choices(
+        DECIMAL_MARK_NAMES,
+      ),
     )
     .option(
       '--same-payment <loan:reference>',

@@ -1,11 +1,12 @@
-import { asc, desc, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
+import { pledgesCollateral } from '@/shared/applications/assessment';
 import { mayRead } from '@/shared/applications/permissions';
 import type { CustomerDetail } from '@/shared/contract/customers';
 import { exposureOf } from '@/shared/loans/delinquency';
 import { judgePromises } from '@/shared/recovery/promises';
-import { withoutParticipants } from '../applications/columns';
+import { nestedCollateral, withoutParticipants } from '../applications/columns';
 import { isAmongIds, prepared } from '../db/prepared';
-import { applications, collateral, customers, loans } from '../db/schema';
+import { applications, customers, loans } from '../db/schema';
 import { documentOf, nestedDocuments } from '../documents/storage';
 import type { Scope } from '../http/route';
 import { arrearsOn, withDpd, withoutLoanKeys } from '../loans/columns';
@@ -21,7 +22,7 @@ const findCustomers = prepared('customer_details', (db) =>
       applications: {
         columns: withoutParticipants,
         orderBy: desc(applications.updated_at),
-        with: { collateral: { columns: { position: false }, orderBy: asc(collateral.position) } },
+        with: { collateral: nestedCollateral },
       },
       loans: {
         columns: withoutLoanKeys,
@@ -42,7 +43,7 @@ export async function loadCustomerDetails(
   const rows = await findCustomers(db).execute({ ids, today });
   return rows.map(({ applications: everyApplication, loans: held, ...customer }) => {
     const readable = everyApplication.filter((application) => mayRead(application, user));
-    const pledging = readable.filter(({ status }) => status !== 'rejected' && status !== 'withdrawn');
+    const pledging = readable.filter(pledgesCollateral);
     const { exposure, arrears } = exposureOf(held);
     return {
       ...customer,

@@ -21,7 +21,7 @@ export function isAnyOf(column: AnyPgColumn, values: unknown[]): SQL {
   return sql`${column} = any(${arrayOf(column, values)})`;
 }
 
-const listOf = (names: string[], item: (name: SQL) => SQL = (name) => name): SQL =>
+const namesOf = (names: string[], item: (name: SQL) => SQL = (name) => name): SQL =>
   sql.join(
     names.map((name) => item(sql`${sql.identifier(name)}`)),
     sql`, `,
@@ -37,7 +37,7 @@ function asTable(table: PgTable, rows: Record<string, unknown>[]): { names: stri
       rows.map((row) => row[name]),
     ),
   );
-  return { names, given: sql`unnest(${sql.join(arrays, sql`, `)}) as given(${listOf(names)})` };
+  return { names, given: sql`unnest(${sql.join(arrays, sql`, `)}) as given(${namesOf(names)})` };
 }
 
 /** With `replaceBy`, a row replaces the stored one that has the same values in those columns. */
@@ -51,8 +51,8 @@ export async function insertMany<Table extends PgTable>(
   const { names, given } = asTable(table, rows);
   const replace =
     replaceBy &&
-    sql`on conflict (${listOf(replaceBy)}) do update set ${listOf(names, (name) => sql`${name} = excluded.${name}`)}`;
-  await db.execute(sql`insert into ${table} (${listOf(names)}) select * from ${given} ${replace}`);
+    sql`on conflict (${namesOf(replaceBy)}) do update set ${namesOf(names, (name) => sql`${name} = excluded.${name}`)}`;
+  await db.execute(sql`insert into ${table} (${namesOf(names)}) select * from ${given} ${replace}`);
 }
 
 export async function updateManyById<Table extends PgTable>(db: Db, table: Table, rows: RowOf<Table>[]): Promise<void> {
@@ -60,7 +60,7 @@ export async function updateManyById<Table extends PgTable>(db: Db, table: Table
   const { names, given } = asTable(table, rows);
   const changed = names.filter((name) => name !== 'id');
   await db.execute(
-    sql`update ${table} set ${listOf(changed, (name) => sql`${name} = given.${name}`)}
+    sql`update ${table} set ${namesOf(changed, (name) => sql`${name} = given.${name}`)}
         from ${given} where ${table}.id = given.id`,
   );
 }

@@ -26,6 +26,11 @@ export async function openDatabase(
   return (await import('./embedded')).openEmbedded(dataDir);
 }
 
+/** Reads everything as of one moment, however long that takes. */
+export function inSnapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+}
+
 /** The rows of a raw statement, which both drivers return in the same place. */
 export async function rowsOf<Row>(db: Db, statement: SQL): Promise<Row[]> {
   return ((await db.execute(statement)) as { rows: Row[] }).rows;

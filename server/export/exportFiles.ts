@@ -6,7 +6,7 @@ import { stringify } from 'csv-stringify';
 import type { Day } from '@/shared/days';
 import type { Context } from '../context';
 import { readInBatches } from '../db/cursor';
-import type { Db } from '../db/database';
+import { inSnapshot, type Db } from '../db/database';
 import { OperatorError } from '../operatorError';
 import { PROMISE_COLUMNS, promiseRows } from './promises';
 import { exportQueries, toSelect, type ExportQuery } from './queries';
@@ -58,14 +58,11 @@ export async function exportFiles(context: Context, since: Day, folder: string):
   const unfinished = await mkdtemp(join(folder, '.unfinished-'));
   const counts: Record<string, number> = {};
   try {
-    await context.db.transaction(
-      async (snapshot) => {
-        for (const { name, columns, rows } of files) {
-          counts[name] = await writeCsv(join(unfinished, name), columns, rows(snapshot));
-        }
-      },
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
-    );
+    await inSnapshot(context.db, async (snapshot) => {
+      for (const { name, columns, rows } of files) {
+        counts[name] = await writeCsv(join(unfinished, name), columns, rows(snapshot));
+      }
+    });
     for (const { name } of files) await rename(join(unfinished, name), join(folder, name));
   } finally {
     await rm(unfinished, { recursive: true, force: true });

@@ -4,7 +4,8 @@ import { readInBatches } from '../db/cursor';
 import type { Db } from '../db/database';
 import { loans, payments, promises, recoveryActions, users } from '../db/schema';
 import { isAnyOf } from '../db/bulk';
-import { byLoan, loadPromises } from '../recovery/records';
+import { byLoan } from '../loans/byLoan';
+import { loadPromises } from '../recovery/records';
 
 export const PROMISE_COLUMNS = [
   'loan_number',

@@ -1,8 +1,7 @@
 import { promisify } from 'node:util';
 import express from 'express';
+import { MEGABYTE } from '@/shared/megabyte';
 import { Problem } from '@/shared/problem';
-
-const MEGABYTE = 1024 * 1024;
 
 export type BodyReader = (request: express.Request, response: express.Response) => Promise<Buffer>;
 

@@ -1,9 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
-import { and, eq, not } from 'drizzle-orm';
 import { sumCents, toCents, type Money } from '@/shared/money';
 import type { Person } from '@/shared/recovery/recoveryLoan';
 import { users } from '../db/schema';
-import { emailKey } from '../users/storage';
+import { emailKey, isRecoveryOfficer } from '../users/storage';
 import { alongside } from './alongside';
 import type { Fault } from './faults';
 import { LoanWrites, type ResolvedPlan } from './loanWrites';
@@ -25,7 +24,7 @@ async function loadDirectory({ db }: ImportRun, customerNumbers: string[]): Prom
   const officers = await db
     .select({ id: users.id, email: users.email, full_name: users.full_name })
     .from(users)
-    .where(and(eq(users.role, 'recovery'), not(users.disabled)));
+    .where(isRecoveryOfficer);
   return {
     customerIds: await customerIdsByNumber(db, customerNumbers),
     officers: new Map(officers.map(({ email, ...officer }) => [emailKey(email), officer])),

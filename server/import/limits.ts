@@ -1,4 +1,4 @@
-export const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '@/shared/megabyte';
 
 /** Applies to a CSV file, and to each sheet of a workbook once unpacked. */
 export const MAX_TABLE_BYTES = 2048 * MEGABYTE;

@@ -1,8 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { customers, importedLoans, installments, loans, paymentAliases, payments, users } from '../db/schema';
-import { byLoan } from '../recovery/records';
 import { isAnyOf } from '../db/bulk';
+import { byLoan } from '../loans/byLoan';
+import { storedEmailKey } from '../users/storage';
 import type { StoredLoan } from './plan/planLoan';
 
 export type StoredInstallment = typeof installments.$inferSelect;
@@ -28,7 +29,7 @@ export async function loadLoans(db: Db, numbers: string[]): Promise<Map<string, 
       ...{ id, number, application_id, principal, rate_pct, term_months, disbursed_on, status, outstanding },
       customer_number: customers.number,
       assignee_id: loans.assignee_id,
-      assignee_email: sql<string | null>`lower(btrim(${users.email}))`,
+      assignee_email: storedEmailKey,
       lastImported: importedLoans.fields,
       scheduleDigest: importedLoans.schedule_digest,
     })

@@ -4,10 +4,11 @@ import type { Day } from '@/shared/days';
 import { arrearsOf } from '@/shared/loans/delinquency';
 import { installmentId } from '@/shared/loans/schedule';
 import { judgePromises } from '@/shared/recovery/promises';
+import { nestedCollateral } from '../applications/columns';
 import { withoutCustomerKeys } from '../customers/columns';
 import type { Db } from '../db/database';
 import { isAmongIds, prepared } from '../db/prepared';
-import { collateral, installments, loans } from '../db/schema';
+import { installments, loans } from '../db/schema';
 import { found } from '../http/found';
 import { nestedPayments } from '../payments/columns';
 import { nestedRecovery } from '../recovery/records';
@@ -24,7 +25,7 @@ const findLoans = prepared('loan_details', (db) =>
       customer: { columns: withoutCustomerKeys },
       application: {
         columns: { id: true },
-        with: { collateral: { columns: { position: false }, orderBy: asc(collateral.position) } },
+        with: { collateral: nestedCollateral },
       },
       installments: { columns: { loan_id: false }, orderBy: asc(installments.seq) },
       payments: nestedPayments,

@@ -4,6 +4,7 @@ import type { LoanDetail } from '@/shared/contract/loans';
 import { replayLedger, type PaidState } from '@/shared/loans/ledger';
 import { buildSchedule } from '@/shared/loans/schedule';
 import { numberKey } from '@/shared/search';
+import { insertMany } from '../db/bulk';
 import type { Db } from '../db/database';
 import { nextNumber } from '../db/numbers';
 import { prepared } from '../db/prepared';
@@ -38,10 +39,11 @@ export async function openLoan(db: Db, loan: NewLoan): Promise<void> {
   await db
     .insert(loans)
     .values({ ...loan, id, number, number_key: numberKey(number), outstanding, status, next_due_on });
-  await db.execute(sql`
-    insert into ${installments} (loan_id, seq, due_date, amount, interest, principal)
-    select ${id}::uuid, seq, due_date, amount, interest, principal
-    from json_populate_recordset(null::${installments}, ${JSON.stringify(schedule)}::text::json)`);
+  await insertMany(
+    db,
+    installments,
+    schedule.map((row) => ({ loan_id: id, ...row })),
+  );
 }
 
 const paidStateOf = ({ paid_amount, waived_amount, paid_on }: PaidState): string =>

@@ -5,8 +5,9 @@ import type { Db } from '../db/database';
 import { preparedRows, unseen, type RowsQuery } from '../db/prepared';
 import { customers, loans, payments, promises, recoveryActions } from '../db/schema';
 import type { Scope } from '../http/route';
+import { byLoan } from '../loans/byLoan';
 import { arrearsOn, loanColumns } from '../loans/columns';
-import { byLoan, isAmongLoans, loadPromises } from './records';
+import { isAmongLoans, loadPromises } from './records';
 
 export interface LoanStamp {
   id: string;

@@ -8,6 +8,7 @@ import { inOrderOfEntry } from '../db/nested';
 import { isAmongIds, prepared, preparedRows } from '../db/prepared';
 import { loanEvents, promises, recoveryActions } from '../db/schema';
 import { found } from '../http/found';
+import { byLoan } from '../loans/byLoan';
 import { nameOf } from '../users/storage';
 
 function withoutEntry<Columns extends { entry: unknown }>({ entry, ...columns }: Columns): Omit<Columns, 'entry'> {
@@ -64,17 +65,6 @@ export async function findAction(db: Db, id: string): Promise<RecoveryAction> {
 /** Oldest first. */
 export function loadActions(db: Db, loanIds: readonly string[]): Promise<RecoveryAction[]> {
   return actionsOfLoans(db).execute({ loanIds });
-}
-
-/** Sorts records by loan, and gives those of one loan in their order. */
-export function byLoan<Row extends { loan_id: string }>(rows: readonly Row[]): (loanId: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.loan_id);
-    if (group) group.push(row);
-    else groups.set(row.loan_id, [row]);
-  }
-  return (loanId) => groups.get(loanId) ?? [];
 }
 
 interface PaidLoan {

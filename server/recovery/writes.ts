@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, not } from 'drizzle-orm';
 import type { LoanDetail } from '@/shared/contract/loans';
 import type { WriteContext } from '@/shared/recovery/recoveryLoan';
 import { prepared } from '../db/prepared';
@@ -7,13 +6,11 @@ import { users } from '../db/schema';
 import type { Scope } from '../http/route';
 import { loadLoan } from '../loans/detail';
 import { lockLoan } from '../loans/storage';
+import { isRecoveryOfficer } from '../users/storage';
 import { saveChanges } from './save';
 
 const readOfficers = prepared('recovery_officers', (db) =>
-  db
-    .select({ id: users.id, full_name: users.full_name })
-    .from(users)
-    .where(and(eq(users.role, 'recovery'), not(users.disabled))),
+  db.select({ id: users.id, full_name: users.full_name }).from(users).where(isRecoveryOfficer),
 );
 
 /** Locks the loan, runs a rule on it and stores what the rule changed. */

@@ -1,4 +1,3 @@
-import { and, eq, not } from 'drizzle-orm';
 import type { Colleague } from '@/shared/contract/auth';
 import { MAX_PAGE_SIZE } from '@/shared/contract/fields';
 import type { SyncKind, SyncRecord, WorkingSetChanges } from '@/shared/contract/sync';
@@ -9,7 +8,7 @@ import { loadCustomerDetails } from '../customers/detail';
 import { users } from '../db/schema';
 import type { Scope } from '../http/route';
 import { loadLoanDetails } from '../loans/detail';
-import { colleagueColumns } from '../users/storage';
+import { colleagueColumns, isRecoveryOfficer } from '../users/storage';
 import { readMembers, type Member } from './members';
 
 /** 300 loans and their customers come in two replies. */
@@ -38,7 +37,7 @@ async function colleaguesOf({ db, user }: Scope): Promise<Colleague[]> {
   return db
     .select(colleagueColumns)
     .from(users)
-    .where(and(eq(users.role, 'recovery'), not(users.disabled)))
+    .where(isRecoveryOfficer)
     .orderBy(users.full_name, users.id)
     .limit(MAX_PAGE_SIZE);
 }

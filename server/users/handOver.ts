@@ -1,13 +1,10 @@
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { mayReceive } from '@/shared/applications/permissions';
-import { revised } from '@/shared/recovery/recoveryLoan';
+import { OPEN_STATUSES } from '@/shared/applications/vocabulary';
 import type { Db } from '../db/database';
 import { applications, approvalSteps, loanEvents, loans, recoveryActions } from '../db/schema';
-import { lockLoan } from '../loans/storage';
 import { OperatorError } from '../operatorError';
-import { handOverLoan } from '../recovery/handover';
-import { loadActions } from '../recovery/records';
-import { saveChanges } from '../recovery/save';
+import { handOverLoan, handOverPlans } from '../recovery/handover';
 import type { Account } from './storage';
 
 export interface Handover {
@@ -18,7 +15,7 @@ export interface Handover {
 }
 
 async function handOverApplications(db: Db, from: Account, to: Account, now: Date, done: Handover): Promise<void> {
-  const isOpen = inArray(applications.status, ['draft', 'returned', 'submitted', 'approved']);
+  const isOpen = inArray(applications.status, OPEN_STATUSES);
   const open = await db
     .select({ id: applications.id, number: applications.number })
     .from(applications)
@@ -37,18 +34,6 @@ async function handOverApplications(db: Db, from: Account, to: Account, now: Dat
       done.applications++;
     }
   }
-}
-
-/** For actions that the leaver was to carry out on a loan of someone else's. */
-async function movePlannedActions(db: Db, loanId: string, from: Account, to: Account, now: Date): Promise<void> {
-  const { id, assignee_id } = await lockLoan(db, loanId);
-  const loan = { id, assignee_id, assignee_name: null, recovery_actions: await loadActions(db, [id]), events: [] };
-  const recovery_actions = loan.recovery_actions.map((action) =>
-    action.status === 'planned' && action.assignee_id === from.id
-      ? revised(action, { assignee_id: to.id, edited_version: action.edited_version }, now)
-      : action,
-  );
-  await saveChanges(db, loan, { ...loan, recovery_actions });
 }
 
 /** The loans that became unassigned when the leaver was disabled or changed role, and that nobody has taken since. */
@@ -77,7 +62,7 @@ async function handOverLoans(db: Db, from: Account, to: Account, now: Date, done
     return;
   }
   for (const { id } of assigned) await handOverLoan(db, id, to, { user: null, now });
-  for (const { id } of await withPlans()) await movePlannedActions(db, id, from, to, now);
+  for (const { id } of await withPlans()) await handOverPlans(db, id, from, to, now);
   done.loans = assigned.length;
 }
 

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { User } from '@/shared/contract/auth';
 import { hashPassword } from '../auth/passwords';
@@ -14,13 +14,17 @@ export const colleagueColumns = { id: users.id, full_name: users.full_name, role
 export type Account = typeof users.$inferSelect;
 export type NewUser = Pick<User, 'email' | 'full_name' | 'role'> & Partial<Pick<User, 'approval_limit' | 'branch'>>;
 
+export const isRecoveryOfficer = and(eq(users.role, 'recovery'), not(users.disabled));
+
 export const emailKey = (email: string): string => email.trim().toLowerCase();
+/** `emailKey` of the stored address, which the console may have changed. */
+export const storedEmailKey = sql<string | null>`lower(btrim(${users.email}))`;
 
 export async function findAccount(db: Db, email: string): Promise<Account | undefined> {
   const [account] = await db
     .select()
     .from(users)
-    .where(eq(sql`lower(btrim(${users.email}))`, emailKey(email)));
+    .where(eq(storedEmailKey, emailKey(email)));
   return account;
 }
 

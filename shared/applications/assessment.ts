@@ -4,9 +4,15 @@ import { fromCents, percentOf, sumCents, toCents, type Money } from '../money';
 import { requiredLevels } from './lifeCycle';
 import { limitCovers } from './permissions';
 import { loanTermsOf } from './validation';
+import { OPEN_STATUSES } from './vocabulary';
 
 export function collateralTotal(collateral: Terms['collateral']): Money {
   return fromCents(sumCents(collateral, ({ value }) => toCents(value ?? '0')));
+}
+
+/** Whether an application's collateral counts as the customer's pledge. */
+export function pledgesCollateral({ status }: Pick<ApplicationDetail, 'status'>): boolean {
+  return status !== 'rejected' && status !== 'withdrawn';
 }
 
 /** The figures behind a decision. Each is null when what it needs is missing. */
@@ -29,7 +35,7 @@ export function assess(application: Assessed): Assessment {
   const terms = loanTermsOf(application);
   const cost = terms && quote(terms);
   const total = collateralTotal(application.collateral);
-  const open = !['disbursed', 'rejected', 'withdrawn'].includes(application.status);
+  const open = OPEN_STATUSES.includes(application.status);
   return {
     quote: cost,
     income_share_pct: cost && percentOf(toCents(cost.installment), toCents(application.customer.monthly_income ?? '0')),

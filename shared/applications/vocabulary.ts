@@ -20,6 +20,15 @@ export type StepAction = (typeof STEP_ACTIONS)[number];
 export type ApplicationAction = (typeof APPLICATION_ACTIONS)[number];
 export type ApplicationFilter = (typeof APPLICATION_FILTERS)[number];
 
+export const STATUS_OF_FILTER: Record<ApplicationFilter, ApplicationStatus> = {
+  drafts: 'draft',
+  returned: 'returned',
+  submitted: 'submitted',
+  approved: 'approved',
+};
+/** The others are final. */
+export const OPEN_STATUSES: readonly ApplicationStatus[] = ['draft', 'returned', 'submitted', 'approved'];
+
 export const MAX_COLLATERAL_ITEMS = 50;
 export const MAX_DRAFT_PURPOSE_LENGTH = 5000;
 export const MAX_COLLATERAL_DESCRIPTION_LENGTH = 500;

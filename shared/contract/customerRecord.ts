@@ -11,6 +11,7 @@ import {
 } from './fields';
 
 export const CUSTOMER_TYPES = ['individual', 'business'] as const;
+export const RISK_GRADES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
 export const customerSchema = z.object({
   id: idSchema,
@@ -46,6 +47,6 @@ export const customerFieldsSchema = z.object({
   address: optionalText(500),
   sector: optionalText(100),
   monthly_income: nonNegativeMoneyInput.nullish(),
-  risk_grade: wholeNumberInput.refine((grade) => grade >= 1 && grade <= 10, 'risk_grade_range').nullish(),
+  risk_grade: wholeNumberInput.refine((grade) => RISK_GRADES.includes(grade), 'risk_grade_range').nullish(),
 });
 export type CustomerFields = z.output<typeof customerFieldsSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LOAN_STATUSES, DPD_BANDS } from '../loans/vocabulary';
+import { DPD_BANDS, LOAN_STATUSES, MAX_REASON_LENGTH, MAX_REFERENCE_LENGTH } from '../loans/vocabulary';
 import { collateralSchema } from './applications';
 import { customerSchema } from './customerRecord';
 import { addresses } from './addresses';
@@ -98,7 +98,7 @@ export const loanQuerySchema = searchQuerySchema.extend({
 });
 export type LoanQuery = z.output<typeof loanQuerySchema>;
 
-export const paymentReferenceInput = text(100);
+export const paymentReferenceInput = text(MAX_REFERENCE_LENGTH);
 
 export const paymentInputSchema = z.object({
   id: idSchema.optional(),
@@ -133,7 +133,7 @@ export const loanEndpoints = {
   }),
   reversePayment: defineEndpoint(addresses.reversePayment, {
     summary: 'Reverse a payment',
-    body: z.object({ reason: requiredText(500) }),
+    body: z.object({ reason: requiredText(MAX_REASON_LENGTH) }),
     reply: paymentSchema,
   }),
 };

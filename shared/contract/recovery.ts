@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { isValidRate, isValidTerm } from '../applications/validation';
+import { MAX_REASON_LENGTH } from '../loans/vocabulary';
 import {
   ACTION_RESULTS,
   ACTION_TYPES,
+  MAX_DETAIL_LENGTHS,
   MAX_NOTE_LENGTH,
   NOTICE_CHANNELS,
   NOTICE_STAGES,
@@ -29,14 +31,14 @@ import { contactStandingSchema, promiseSchema, recoveryActionSchema } from './re
 
 /** Details that do not belong to the action's type are ignored. Null or empty text clears one. */
 export const detailsInputSchema = z.object({
-  met: text(200).nullish(),
+  met: text(MAX_DETAIL_LENGTHS.met).nullish(),
   stage: z.enum(NOTICE_STAGES).nullish(),
   pay_by: daySchema.nullish(),
   sent_by: z.enum(NOTICE_CHANNELS).nullish(),
   term_months: wholeNumberInput.refine(isValidTerm, 'term_range').nullish(),
   rate_pct: rateInput.refine(isValidRate, 'rate_range').nullish(),
-  counsel: text(200).nullish(),
-  case_number: text(100).nullish(),
+  counsel: text(MAX_DETAIL_LENGTHS.counsel).nullish(),
+  case_number: text(MAX_DETAIL_LENGTHS.case_number).nullish(),
   amount_claimed: positiveMoneyInput.nullish(),
   next_hearing: daySchema.nullish(),
 });
@@ -79,7 +81,10 @@ export const editActionSchema = planSchema
   .extend({ version: versionInput, outcome: text(MAX_NOTE_LENGTH).nullish() });
 export type EditActionBody = z.output<typeof editActionSchema>;
 
-export const cancellationSchema = z.object({ reason: requiredText(500), version: versionInput.optional() });
+export const cancellationSchema = z.object({
+  reason: requiredText(MAX_REASON_LENGTH),
+  version: versionInput.optional(),
+});
 export type CancellationBody = z.output<typeof cancellationSchema>;
 
 export const assignmentSchema = z.object({

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { PRODUCTS } from '../applications/vocabulary';
+import { MEGABYTE } from '../megabyte';
 import { documentRequestSchema, documentSchema } from './documents';
 import { addresses } from './addresses';
 import { defineEndpoint } from './endpoint';
 import { daySchema, pageQuerySchema, pageSchema } from './fields';
 
-const MEGABYTE = 1024 * 1024;
 export const MAX_PDF_MEGABYTES = 10;
 export const MAX_PDF_BYTES = MAX_PDF_MEGABYTES * MEGABYTE;
 

@@ -3,10 +3,11 @@ import type { Customer } from '../contract/customerRecord';
 import type { LoanDetail } from '../contract/loans';
 import type { PlannedStep, WorkItem } from '../contract/recovery';
 import type { PromiseToPay, RecoveryAction } from '../contract/recoveryRecords';
-import { addDays, daysBetween, type Day } from '../days';
+import { addDays, type Day } from '../days';
 import { dpdOf, isOverdue } from '../loans/delinquency';
 import { toCents } from '../money';
 import { contactStanding, executedInOrder, type ActionTrace } from './contact';
+import { plannedInOrder } from './planning';
 import type { WorkReason } from './vocabulary';
 
 /** The part of a loan's detail that the work list reads, with its arrears and promises as of today. */
@@ -69,10 +70,13 @@ export function caseOf(loan: CaseSource, today: Day, calendar: Calendar): Recove
     isOverdue: isOverdue(loan, today),
     arrearsCents: toCents(loan.arrears),
     oldestDue,
-    planned: loan.recovery_actions
-      .filter((action) => action.status === 'planned')
-      .sort((a, b) => daysBetween(b.planned_on, a.planned_on))
-      .map(({ id, type, planned_on, assignee_id, version }) => ({ id, type, planned_on, assignee_id, version })),
+    planned: plannedInOrder(loan.recovery_actions).map(({ id, type, planned_on, assignee_id, version }) => ({
+      id,
+      type,
+      planned_on,
+      assignee_id,
+      version,
+    })),
     hasUnansweredBreach: isBreached && (!last || calendar.dayOf(last.executed_at) <= promise.due_on),
     judgedPromises: loan.promises
       .filter(({ status }) => status !== 'open' && status !== 'replaced')

@@ -13,7 +13,7 @@ import {
 export type ContactPolicy = Pick<Institution, 'contact_hours' | 'contact_cap'>;
 
 export type ActionTrace = Pick<RecoveryAction, 'type' | 'result' | 'outcome' | 'executed_at'>;
-type ExecutedAction = ActionTrace & { executed_at: Instant };
+type Executed<Action> = Action & { executed_at: Instant };
 
 const CALL_WINDOW_DAYS = 7;
 /** Nobody was reached, so what was said before still stands. */
@@ -22,13 +22,13 @@ const UNREACHED: readonly (ActionResult | null)[] = ['no_answer', 'not_at_home',
 export const isContact = (type: ActionType): boolean => CONTACT_TYPES.includes(type);
 
 /** The executed actions in the order in which they happened, which offline is not the order of arrival. */
-export function executedInOrder(actions: readonly ActionTrace[]): ExecutedAction[] {
+export function executedInOrder<Action extends ActionTrace>(actions: readonly Action[]): Executed<Action>[] {
   return actions
-    .filter((action): action is ExecutedAction => action.executed_at !== null)
+    .filter((action): action is Executed<Action> => action.executed_at !== null)
     .sort((a, b) => Date.parse(a.executed_at) - Date.parse(b.executed_at));
 }
 
-function unansweredRun(contacts: readonly ExecutedAction[]): number {
+function unansweredRun(contacts: readonly ActionTrace[]): number {
   return contacts.reduce((run, { type, result }) => (type === 'call' && result === 'no_answer' ? run + 1 : 0), 0);
 }
 

@@ -1,3 +1,4 @@
+import { compareText } from '../compareText';
 import type { DetailsInput, PlanBody } from '../contract/recovery';
 import type { ActionDetails, RecoveryAction } from '../contract/recoveryRecords';
 import { officerFor, type WriteContext } from './recoveryLoan';
@@ -7,6 +8,13 @@ import { DETAILS_BY_TYPE, type ActionType } from './vocabulary';
 export function detailsFor(type: ActionType, details: DetailsInput): ActionDetails {
   const filled = DETAILS_BY_TYPE[type].filter((field) => (details[field] ?? '') !== '');
   return Object.fromEntries(filled.map((field) => [field, details[field]]));
+}
+
+/** The actions that are still to do, earliest first. */
+export function plannedInOrder<Action extends Pick<RecoveryAction, 'status' | 'planned_on'>>(
+  actions: readonly Action[],
+): Action[] {
+  return actions.filter(({ status }) => status === 'planned').sort((a, b) => compareText(a.planned_on, b.planned_on));
 }
 
 /** A new planned action. It is the caller's and for today unless the plan says otherwise. */

@@ -7,6 +7,17 @@ export const CONTACT_TYPES: readonly ActionType[] = ['call', 'visit'];
 export const ACTION_STATUSES = ['planned', 'executed', 'cancelled'] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
 
+/** These are settled once the action is executed. */
+export const PLAN_FIELDS = ['type', 'planned_on', 'assignee_id', 'details'] as const;
+export const ACTION_FIELDS = [...PLAN_FIELDS, 'notes', 'outcome'] as const;
+export type ActionField = (typeof ACTION_FIELDS)[number];
+
+export const EDITABLE_FIELDS: Record<ActionStatus, readonly ActionField[]> = {
+  planned: [...PLAN_FIELDS, 'notes'],
+  executed: ['notes', 'outcome'],
+  cancelled: [],
+};
+
 const CALL_RESULTS = [
   'promise_to_pay',
   'no_answer',
@@ -77,5 +88,6 @@ export const COUNT_CAP = 1000;
 export const MAX_PROMISE_DAYS = 30;
 export const MAX_BACKDATING_DAYS = 30;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_DETAIL_LENGTHS = { met: 200, counsel: 200, case_number: 100 };
 
 export const OVERDUE_BANDS = ['1-30', '31-60', '61-90', 'over-90'] as const;

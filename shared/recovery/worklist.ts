@@ -1,4 +1,5 @@
 import type { Calendar } from '../calendar';
+import { compareText } from '../compareText';
 import type { Worklist, WorklistQuery } from '../contract/recovery';
 import type { Day } from '../days';
 import { invalid } from '../problem';
@@ -29,8 +30,6 @@ const RANKS: Record<WorkList, (recoveryCase: RecoveryCase, viewer: Viewer) => st
   mine: (recoveryCase, { userId }) => (recoveryCase.item.assignee_id === userId ? recoveryCase.oldestDue : undefined),
   unassigned: (recoveryCase) => (recoveryCase.item.assignee_id === null ? recoveryCase.oldestDue : undefined),
 };
-
-const compareText = (a: string, b: string): number => (a === b ? 0 : a < b ? -1 : 1);
 
 const comparePositions = (a: Position, b: Position): number =>
   compareText(a.rank, b.rank) || b.arrearsCents - a.arrearsCents || compareText(a.id, b.id);

@@ -17,6 +17,7 @@ import {
   type RecoveryLoan,
   type WriteContext,
 } from './recoveryLoan';
+import { ACTION_FIELDS, EDITABLE_FIELDS, PLAN_FIELDS } from './vocabulary';
 
 /** Plans an action or, given `execution`, records a contact that was never planned. */
 export function addAction<Loan extends RecoveryLoan>(
@@ -62,15 +63,13 @@ export function cancelAction<Loan extends RecoveryLoan>(
   return { loan: withEvent(withAction(loan, action), cancellation, context), action };
 }
 
-const PLAN_FIELDS = ['type', 'planned_on', 'assignee_id', 'details'] as const;
-
 /** The fields in which an edit differs from the action. What it leaves out stays as it is. */
 export function editedFields(action: RecoveryAction, edit: EditActionBody): (keyof EditActionBody)[] {
   const type = edit.type ?? action.type;
   const comparable = (fields: EditActionBody, field: keyof EditActionBody): unknown =>
     field === 'details' && fields.details ? JSON.stringify(detailsFor(type, fields.details)) : fields[field];
-  const editable = action.status === 'executed' ? (['notes', 'outcome'] as const) : (['notes'] as const);
-  return [...PLAN_FIELDS, ...editable].filter(
+  const compared = action.status === 'executed' ? ACTION_FIELDS : EDITABLE_FIELDS.planned;
+  return compared.filter(
     (field) => (edit[field] ?? null) !== null && comparable(edit, field) !== comparable(action, field),
   );
 }

@@ -8,8 +8,8 @@ import { TextField } from '@/components/ui/TextField';
 import { useCalendar, useOnline, useOnlineWrite, useToday } from '@/hooks/data';
 import { useMessage } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
+import { useSubmit } from '@/hooks/useSubmit';
 import { useTranslation } from '@/hooks/useTranslation';
-import { haptics } from '@/lib/device/haptics';
 import { joinParts } from '@/lib/i18n/joinParts';
 import { disbursementWindow, needsComment } from '@/shared/applications/lifeCycle';
 import type { ApplicationDetail } from '@/shared/contract/applications';
@@ -35,6 +35,7 @@ export function StepSheet({ action, application, initialComment, onClose, onRelo
   const today = useToday();
   const days = disbursementWindow(application.decided_at, useCalendar(), today);
   const write = useOnlineWrite(`${action}Application`);
+  const submission = useSubmit();
   const [comment, setComment] = useState(initialComment);
   const [disbursedOn, setDisbursedOn] = useState(today);
   const [tried, setTried] = useState(false);
@@ -48,14 +49,7 @@ export function StepSheet({ action, application, initialComment, onClose, onRelo
     setTried(true);
     if (lacksComment || outsideDays) return;
     const body = { version: application.version, comment, ...(action === 'disburse' && { disbursed_on: disbursedOn }) };
-    write.run({ id: application.id, body }).then(
-      () => {
-        haptics.success();
-        onClose();
-      },
-      // The sheet stays open and shows `write.error`.
-      () => undefined,
-    );
+    void submission.run(() => write.run({ id: application.id, body }).then(onClose));
   }
 
   return (
@@ -63,7 +57,7 @@ export function StepSheet({ action, application, initialComment, onClose, onRelo
       title={t(`actionTitles.${action}`)}
       subtitle={joinParts(application.customer_name, application.amount && format.money(application.amount))}
       dirty={comment.trim() !== ''}
-      busy={write.isPending}
+      busy={submission.isBusy}
       onClose={onClose}
     >
       <Text>{t(`consequences.${consequence}`, { level, required: application.required_levels })}</Text>
@@ -85,7 +79,7 @@ export function StepSheet({ action, application, initialComment, onClose, onRelo
         onChange={setComment}
         error={tried && lacksComment ? message('comment_required') : null}
       />
-      <ErrorNotice error={write.error} onRetry={send} onReload={() => onReload(comment)} />
+      <ErrorNotice error={submission.error} onRetry={send} onReload={() => onReload(comment)} />
       <Button
         variant={action === 'reject' || action === 'withdraw' ? 'danger' : 'primary'}
         label={t(`actions.${action}`)}

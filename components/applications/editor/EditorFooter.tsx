@@ -5,7 +5,6 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useOnline, useWriteState } from '@/hooks/data';
 import type { DraftForm } from '@/hooks/useDraftForm';
 import { useTranslation } from '@/hooks/useTranslation';
-import { haptics } from '@/lib/device/haptics';
 import { EDITOR_STEPS, isStepComplete, type EditorStep } from '@/lib/forms/draftForm';
 
 interface Props {
@@ -32,9 +31,7 @@ export function EditorFooter({ form, step, reviewed, onOpen, onReload }: Props):
   }
 
   async function submit(): Promise<void> {
-    if (!(await form.submit())) return;
-    haptics.success();
-    router.dismissTo(`/applications/${form.draft.id}`);
+    if (await form.submit()) router.dismissTo(`/applications/${form.draft.id}`);
   }
 
   const note = obstacle();

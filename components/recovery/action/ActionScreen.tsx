@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NoticeLetterButton } from '@/components/documents/NoticeLetterButton';
-import { ReasonSheet } from '@/components/loans/ReasonSheet';
 import { ParkedNotice } from '@/components/sync/ParkedNotice';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ReasonSheet } from '@/components/ui/ReasonSheet';
 import { Screen } from '@/components/ui/Screen';
 import { queueWrite } from '@/hooks/data';
 import { useFairContact } from '@/hooks/useFairContact';

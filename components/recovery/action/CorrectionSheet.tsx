@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { SubmitError } from '@/components/loans/SubmitError';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitError } from '@/components/ui/SubmitError';
 import { TextField } from '@/components/ui/TextField';
 import { queueWrite } from '@/hooks/data';
 import { useSubmit } from '@/hooks/useSubmit';

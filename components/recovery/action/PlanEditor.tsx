@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { SubmitError } from '@/components/loans/SubmitError';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -7,6 +6,7 @@ import { goBack } from '@/components/ui/goBack';
 import { Pills } from '@/components/ui/Pills';
 import { Screen } from '@/components/ui/Screen';
 import { SelectField } from '@/components/ui/SelectField';
+import { SubmitError } from '@/components/ui/SubmitError';
 import { TextField } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useAccount, useToday, type Read } from '@/hooks/data';

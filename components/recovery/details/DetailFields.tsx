@@ -8,7 +8,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { readDetails, type DetailName, type DetailsText } from '@/lib/forms/actionDetails';
 import type { LoanDetail } from '@/shared/contract/loans';
-import { NOTICE_CHANNELS, NOTICE_STAGES, type ActionType } from '@/shared/recovery/vocabulary';
+import { MAX_DETAIL_LENGTHS, NOTICE_CHANNELS, NOTICE_STAGES, type ActionType } from '@/shared/recovery/vocabulary';
 import { DayChoice } from '../DayChoice';
 import { RestructureTable } from './RestructureTable';
 
@@ -37,7 +37,9 @@ export function DetailFields({ type, loan, text, isOutcome, errorOf, onChange }:
     case 'call':
       return null;
     case 'visit':
-      return isOutcome ? <TextField {...field('met')} maxLength={200} autoCapitalize="words" /> : null;
+      return isOutcome ? (
+        <TextField {...field('met')} maxLength={MAX_DETAIL_LENGTHS.met} autoCapitalize="words" />
+      ) : null;
     case 'notice':
       return (
         <>
@@ -75,8 +77,13 @@ export function DetailFields({ type, loan, text, isOutcome, errorOf, onChange }:
     case 'legal':
       return (
         <>
-          <TextField {...field('counsel')} maxLength={200} autoCapitalize="words" />
-          <TextField {...field('case_number')} maxLength={100} autoCapitalize="characters" autoCorrect={false} />
+          <TextField {...field('counsel')} maxLength={MAX_DETAIL_LENGTHS.counsel} autoCapitalize="words" />
+          <TextField
+            {...field('case_number')}
+            maxLength={MAX_DETAIL_LENGTHS.case_number}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
           <AmountField {...field('amount_claimed')} />
           <DayChoice {...field('next_hearing')} optional shortcuts={[]} />
         </>

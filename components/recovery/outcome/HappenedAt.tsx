@@ -7,17 +7,16 @@ import { serverNow, useCalendar, useToday } from '@/hooks/data';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutcomeForm } from '@/hooks/useOutcomeForm';
 import { useTranslation } from '@/hooks/useTranslation';
+import { clockText } from '@/lib/i18n/format';
 import { addDays } from '@/shared/days';
 import { MAX_BACKDATING_DAYS } from '@/shared/recovery/vocabulary';
 import { Assumption } from './Assumption';
 
 const STEP_MINUTES = 15;
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
-
 const TIMES = Array.from({ length: minutesInDay / STEP_MINUTES }, (_, step) => {
   const value = step * STEP_MINUTES;
-  return { value, label: `${twoDigits(Math.floor(value / 60))}:${twoDigits(value % 60)}` };
+  return { value, label: clockText(value) };
 });
 
 interface Props {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { SubmitError } from '@/components/loans/SubmitError';
 import { Button } from '@/components/ui/Button';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Pills } from '@/components/ui/Pills';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitError } from '@/components/ui/SubmitError';
 import { useRead } from '@/hooks/data';
 import { useFairContact } from '@/hooks/useFairContact';
 import { useFormat } from '@/hooks/useFormat';

@@ -2,11 +2,9 @@ import { changedFields, TERMS_FIELDS, termsOf, type TermsField } from '@/shared/
 import { isEditable } from '@/shared/applications/permissions';
 import type { ApplicationDetail } from '@/shared/contract/applications';
 import type { RecoveryAction } from '@/shared/contract/recoveryRecords';
+import { ACTION_FIELDS, EDITABLE_FIELDS, type ActionField } from '@/shared/recovery/vocabulary';
 import { withChanges } from '../drafts';
 import { executionOf, isConflict, type Change, type DraftWrite, type RecoveryWrite } from './write';
-
-export const ACTION_FIELDS = ['type', 'planned_on', 'assignee_id', 'details', 'notes', 'outcome'] as const;
-export type ActionField = (typeof ACTION_FIELDS)[number];
 
 /** What takes a refused write's place. */
 export interface Replacement {
@@ -53,12 +51,6 @@ export function compareDraft(write: DraftWrite): Comparison<ApplicationDetail, T
   };
 }
 
-const EDITABLE_BY_STATUS: Record<RecoveryAction['status'], readonly ActionField[]> = {
-  planned: ['type', 'planned_on', 'assignee_id', 'details', 'notes'],
-  executed: ['notes', 'outcome'],
-  cancelled: [],
-};
-
 const comparable = (action: RecoveryAction, field: ActionField): unknown =>
   field === 'details' ? JSON.stringify(Object.entries(action.details).sort()) : action[field];
 
@@ -67,7 +59,7 @@ export function compareAction(write: RecoveryWrite): Comparison<RecoveryAction, 
   if (!isConflict(write) || !theirs) return null;
   const mine = write.record;
   const differing = ACTION_FIELDS.filter((field) => comparable(mine, field) !== comparable(theirs, field));
-  const editable = write.name === 'editRecoveryAction' ? EDITABLE_BY_STATUS[theirs.status] : [];
+  const editable = write.name === 'editRecoveryAction' ? EDITABLE_FIELDS[theirs.status] : [];
   const open = differing.filter((field) => editable.includes(field) && mine[field] !== null);
   return {
     mine,

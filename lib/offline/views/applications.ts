@@ -1,12 +1,12 @@
 import { termsOf } from '@/shared/applications/changes';
 import { isEditable, refusalOf } from '@/shared/applications/permissions';
+import { compareText } from '@/shared/compareText';
 import type { Application, ApplicationDetail } from '@/shared/contract/applications';
-import type { ApplicationFilter, ApplicationStatus } from '@/shared/applications/vocabulary';
+import { STATUS_OF_FILTER, type ApplicationFilter } from '@/shared/applications/vocabulary';
 import type { Page } from '@/shared/contract/fields';
 import type { DraftWrite } from '../outbox/write';
 import type { CacheEntry } from '../store/cache';
 import type { Held, View } from './held';
-import { compareText } from './search';
 
 type Answer = CacheEntry<Page<Application>> | undefined;
 
@@ -74,13 +74,6 @@ function listView(
   return items.length > 0 ? { data: { items, next_cursor: null }, asOf: manifest?.asOf ?? null, partial: true } : null;
 }
 
-const STATUS_BY_FILTER: Record<ApplicationFilter, ApplicationStatus> = {
-  drafts: 'draft',
-  returned: 'returned',
-  submitted: 'submitted',
-  approved: 'approved',
-};
-
 export function applicationListView(
   held: Held,
   answer: Answer,
@@ -88,7 +81,7 @@ export function applicationListView(
 ): View<Page<Application>> | null {
   const belongs = (application: Application): boolean =>
     (customer_id ? application.customer_id === customer_id : application.owner_id === held.circumstances.user.id) &&
-    (!filter || application.status === STATUS_BY_FILTER[filter]);
+    (!filter || application.status === STATUS_OF_FILTER[filter]);
   const isInWorkingSet = !customer_id && (filter === 'drafts' || filter === 'returned');
   return listView(held, answer, { belongs, compare: lastChangedFirst }, isInWorkingSet);
 }

@@ -1,3 +1,5 @@
+import { pledgesCollateral } from '@/shared/applications/assessment';
+import { compareText } from '@/shared/compareText';
 import type { Customer } from '@/shared/contract/customerRecord';
 import type { CustomerDetail } from '@/shared/contract/customers';
 import type { Page } from '@/shared/contract/fields';
@@ -6,9 +8,9 @@ import { judgePromises } from '@/shared/recovery/promises';
 import { foldText } from '@/shared/search';
 import type { CacheEntry } from '../store/cache';
 import { applicationsChangedSince, lastChangedFirst, withNewer } from './applications';
-import { newestCopies, rowsOf, type Held, type View } from './held';
+import { asServed, newestCopies, rowsOf, type Held, type View } from './held';
 import { currentLoans, rowForToday, recoveryWrites } from './loans';
-import { compareText, searchHeld } from './search';
+import { searchHeld } from './search';
 
 function withCurrentLoans(held: Held, { data: customer, asOf }: CacheEntry<CustomerDetail>): CustomerDetail {
   const unsent = new Set(recoveryWrites(held).map(({ loan }) => loan.id));
@@ -53,7 +55,7 @@ export function customerView(held: Held, id: string): View<CustomerDetail> | nul
   const newer = applicationsChangedSince(held, entry.asOf).filter(({ customer_id }) => customer_id === id);
   const collateral = [
     ...entry.data.collateral.filter((item) => !newer.some((application) => application.id === item.application_id)),
-    ...newer.filter(({ status }) => status !== 'rejected' && status !== 'withdrawn').flatMap((open) => open.collateral),
+    ...newer.filter(pledgesCollateral).flatMap((open) => open.collateral),
   ];
   const applications = withNewer(entry.data.applications, newer, { belongs: () => true, compare: lastChangedFirst });
   return { data: { ...withCurrentLoans(held, entry), applications, collateral }, asOf: entry.asOf, partial: false };
@@ -64,7 +66,7 @@ export function customerListView(
   answer: CacheEntry<Page<Customer>> | undefined,
   { q = '' }: { q?: string },
 ): View<Page<Customer>> | null {
-  if (!held.isOffline) return answer ? { data: answer.data, asOf: answer.asOf, partial: false } : null;
+  if (!held.isOffline) return asServed(answer);
   const listed = rowsOf(held.replies('listCustomers'), (page) => page.items);
   const opened = held.detailIds('customer').flatMap((id) => held.detail('customer', id) ?? []);
   return searchHeld<Customer>({

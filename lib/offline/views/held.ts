@@ -17,6 +17,10 @@ export interface View<Data> {
   partial: boolean;
 }
 
+/** A reply that the device has nothing to add to. */
+export const asServed = <Data>(answer: CacheEntry<Data> | undefined): View<Data> | null =>
+  answer ? { data: answer.data, asOf: answer.asOf, partial: false } : null;
+
 export type Detail<Kind extends SyncKind> = Reply<(typeof DETAIL_ENDPOINTS)[Kind]>;
 
 /** One look at what the device holds. It notes the entries that are still on disk, for the caller to load. */

@@ -3,7 +3,7 @@ import type { ReadRequest } from '../cacheKeys';
 import type { CacheEntry } from '../store/cache';
 import { applicationListView, applicationView, queueView } from './applications';
 import { customerListView, customerView } from './customers';
-import type { Held, View } from './held';
+import { asServed, type Held, type View } from './held';
 import { homeView } from './home';
 import { currentLoans, loanListView, loanView } from './loans';
 import { worklistView } from './worklist';
@@ -14,9 +14,6 @@ type ViewMaker<Name extends EndpointName> = (
   answer: Answer<Name>,
   call: Call<Name>,
 ) => View<Reply<Name>> | null;
-
-const asServed = <Data>(answer: CacheEntry<Data> | undefined): View<Data> | null =>
-  answer ? { data: answer.data, asOf: answer.asOf, partial: false } : null;
 
 const colleaguesView: ViewMaker<'listUsers'> = ({ manifest }, answer, { query }) => {
   const items = query?.role === 'recovery' ? manifest?.data.colleagues : undefined;

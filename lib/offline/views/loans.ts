@@ -1,3 +1,4 @@
+import { compareText } from '@/shared/compareText';
 import type { Page } from '@/shared/contract/fields';
 import type { Loan, LoanDetail, LoanQuery } from '@/shared/contract/loans';
 import { arrearsOf, dpdBandOf, dpdOf, isOverdue } from '@/shared/loans/delinquency';
@@ -5,8 +6,8 @@ import { judgePromises } from '@/shared/recovery/promises';
 import { sendableOf, type RecoveryWrite } from '../outbox/write';
 import { withRecoveryWrite } from '../recoveryChanges';
 import type { CacheEntry } from '../store/cache';
-import { newestCopies, rowsOf, type Held, type View } from './held';
-import { compareText, searchHeld } from './search';
+import { asServed, newestCopies, rowsOf, type Held, type View } from './held';
+import { searchHeld } from './search';
 
 export const recoveryWrites = ({ writes }: Held): RecoveryWrite[] =>
   writes.filter((write) => write.kind === 'recovery');
@@ -53,8 +54,7 @@ export function currentLoans(
 }
 
 export function loanView(held: Held, id: string): View<LoanDetail> | null {
-  const [entry] = currentLoans(held, [id]);
-  return entry ? { data: entry.data, asOf: entry.asOf, partial: false } : null;
+  return asServed(currentLoans(held, [id])[0]);
 }
 
 /** A row has no schedule, so its arrears stay as they were fetched. */

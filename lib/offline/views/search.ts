@@ -3,8 +3,6 @@ import { matchRank, type Searchable } from '@/shared/search';
 import type { CacheEntry } from '../store/cache';
 import { oldestOf, type View } from './held';
 
-export const compareText = (a: string, b: string): number => (a === b ? 0 : a < b ? -1 : 1);
-
 interface Search<Row> {
   /** The server's last answer to this very request. */
   answer: CacheEntry<Page<Row>> | undefined;

@@ -4,7 +4,7 @@ import { daysBetween } from '@/shared/days';
 import { COUNT_CAP } from '@/shared/recovery/vocabulary';
 import { buildWorklist } from '@/shared/recovery/worklist';
 import type { CacheEntry } from '../store/cache';
-import type { Held, View } from './held';
+import { asServed, type Held, type View } from './held';
 import { currentLoans, waitingRecoveryWrites } from './loans';
 
 /** The loans that have unsent work, or that the device heard of after `since`. */
@@ -39,7 +39,7 @@ export function worklistView(
   { list = 'today' }: Partial<WorklistQuery>,
 ): View<Worklist> | null {
   const { manifest, isOffline, today, circumstances } = held;
-  const served = answer ? { data: answer.data, asOf: answer.asOf, partial: false } : null;
+  const served = asServed(answer);
   const hasOwnChanges =
     loanIdsChangedSince(held, answer?.asOf ?? 0, (entry) => entry.changedAt > entry.asOf).length > 0;
   if (!manifest || (answer && !isOffline && !hasOwnChanges)) return served;

@@ -12,7 +12,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Terms } from '@/shared/contract/applications';
-import { APPLICATION_STATUSES, COLLATERAL_TYPES, PRODUCTS, STEP_ACTIONS } from '@/shared/applications/vocabulary';
+import {
+  APPLICATION_STATUSES,
+  COLLATERAL_TYPES,
+  OPEN_STATUSES,
+  PRODUCTS,
+  STEP_ACTIONS,
+} from '@/shared/applications/vocabulary';
 import { users } from './accounts';
 import { instant, isOneOf, money, rate } from './columns';
 import { customers } from './customers';
@@ -56,7 +62,7 @@ export const applications = pgTable(
     index('applications_by_owner').on(table.owner_id, table.updated_at, table.id),
     index('applications_open_by_owner')
       .on(table.owner_id, table.status, table.updated_at, table.id)
-      .where(isOneOf(table.status, ['draft', 'returned', 'submitted', 'approved'])),
+      .where(isOneOf(table.status, OPEN_STATUSES)),
     // With all that the queue's condition reads, so that its counter needs no visit to the table.
     index('applications_queue')
       .on(table.submitted_at, table.id, table.amount, table.owner_ids, table.round_approver_ids)

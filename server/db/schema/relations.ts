@@ -1,5 +1,4 @@
 import { relations } from 'drizzle-orm';
-import { users } from './accounts';
 import { applications, approvalSteps, collateral } from './applications';
 import { customers } from './customers';
 import { documents } from './documents';
@@ -14,7 +13,6 @@ export const customerRelations = relations(customers, ({ many }) => ({
 
 export const applicationRelations = relations(applications, ({ one, many }) => ({
   customer: one(customers, { fields: [applications.customer_id], references: [customers.id] }),
-  owner: one(users, { fields: [applications.owner_id], references: [users.id] }),
   collateral: many(collateral),
   steps: many(approvalSteps),
   documents: many(documents),

@@ -1,8 +1,9 @@
 import { stat } from 'node:fs/promises';
 import { extname } from 'node:path';
+import { MEGABYTE } from '@/shared/megabyte';
 import { ImportRefused, refuse } from '../faults';
 import type { Layout } from '../layouts';
-import { MAX_ROWS_ABOVE_HEADER, MAX_TABLE_BYTES, MEGABYTE } from '../limits';
+import { MAX_ROWS_ABOVE_HEADER, MAX_TABLE_BYTES } from '../limits';
 import { wordKey } from '../values/texts';
 import { csvSheets } from './csvSheets';
 import { isBlank, type Sheet } from './sheet';

@@ -1,8 +1,9 @@
 import type { Readable } from 'node:stream';
 import ExcelJS from 'exceljs';
 import yauzl from 'yauzl';
+import { MEGABYTE } from '@/shared/megabyte';
 import { ImportRefused, refuse } from '../faults';
-import { MAX_TABLE_BYTES, MAX_WORKBOOK_TEXT_BYTES, MEGABYTE } from '../limits';
+import { MAX_TABLE_BYTES, MAX_WORKBOOK_TEXT_BYTES } from '../limits';
 import type { Cell, Sheet, SheetRow } from './sheet';
 
 /**

@@ -1,6 +1,5 @@
 export const documents = {
   title: 'Documents',
-  showAll: 'Show all {{count}}',
   needsConnection: 'Generating a document needs a connection',
   kinds: {
     memorandum: 'Credit memorandum',

@@ -24,7 +24,6 @@ export const loans = {
   disbursedOn: 'Disbursed',
   openCustomer: 'Customer',
   openApplication: 'Application',
-  showMore: 'Show more ({{left}})',
   schedule: {
     title: 'Schedule',
     all: 'All {{total}}',
@@ -69,7 +68,6 @@ export const loans = {
   },
   reversal: {
     title: 'Reverse payment',
-    reason: 'Reason',
     note: 'The payment stays in the history, and what it paid becomes due again. This cannot be undone.',
   },
 };

@@ -2,7 +2,6 @@ import type { documents as english } from '../en/documents';
 
 export const documents: typeof english = {
   title: 'Documentos',
-  showAll: 'Ver los {{count}}',
   needsConnection: 'Para generar un documento se necesita conexión',
   kinds: {
     memorandum: 'Memorando de crédito',

@@ -26,7 +26,6 @@ export const loans: typeof english = {
   disbursedOn: 'Desembolso',
   openCustomer: 'Cliente',
   openApplication: 'Solicitud',
-  showMore: 'Ver más ({{left}})',
   schedule: {
     title: 'Plan de pagos',
     all: 'Ver las {{total}}',
@@ -71,7 +70,6 @@ export const loans: typeof english = {
   },
   reversal: {
     title: 'Anular pago',
-    reason: 'Motivo',
     note: 'El pago queda en el historial y lo que cubría vuelve a deberse. No se puede deshacer.',
   },
 };

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Text } from '@/components/ui/Text';
 import { useMessage } from '@/hooks/useErrorText';
 import type { Submission } from '@/hooks/useSubmit';
+import { ErrorNotice } from './ErrorNotice';
+import { Text } from './Text';
 
 /** Stands above a Save button, since the field at fault may have scrolled out of view. */
 export function SubmitError({ submission }: { submission: Submission }): ReactElement {

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTranslation } from '@/hooks/useTranslation';
-
-const MAX_REASON_LENGTH = 500;
+import { MAX_REASON_LENGTH } from '@/shared/loans/vocabulary';
+import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { TextField } from './TextField';
 
 interface Props {
   /** Names the step, on the sheet and on its button. */
@@ -22,7 +21,7 @@ interface Props {
 
 /** Asks why, before a step that cannot be undone. */
 export function ReasonSheet({ title, subtitle, note, disabledReason, onConfirm, onClose }: Props): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation();
   const [reason, setReason] = useState('');
   const submission = useSubmit(['reason']);
 
@@ -35,7 +34,7 @@ export function ReasonSheet({ title, subtitle, note, disabledReason, onConfirm, 
       <Text>{note}</Text>
       <TextField
         multiline
-        label={t('reversal.reason')}
+        label={t('reason')}
         maxLength={MAX_REASON_LENGTH}
         value={reason}
         error={submission.errorOf('reason')}

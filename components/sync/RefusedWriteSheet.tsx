@@ -5,22 +5,23 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useList, useSyncActions } from '@/hooks/data';
+import { useSyncActions } from '@/hooks/data';
+import { useRecoveryOfficers } from '@/hooks/useRecoveryOfficers';
 import { useTranslation } from '@/hooks/useTranslation';
 import { correctablesOf, corrected, type Corrections } from '@/lib/offline/outbox/resolution';
 import type { RecoveryWrite } from '@/lib/offline/outbox/write';
-import { MAX_PAGE_SIZE } from '@/shared/contract/fields';
+import { MAX_REASON_LENGTH } from '@/shared/loans/vocabulary';
 import { MAX_NOTE_LENGTH } from '@/shared/recovery/vocabulary';
 import { useActionLabel } from './useActionText';
 import { useRefusalText } from './useRefusalText';
 
 /** Corrects a refused recovery write. It cannot go through the action's own editor, since the loan does not show it. */
-export function CorrectionSheet({ write, onClose }: { write: RecoveryWrite; onClose: () => void }): ReactElement {
+export function RefusedWriteSheet({ write, onClose }: { write: RecoveryWrite; onClose: () => void }): ReactElement {
   const { t } = useTranslation('sync');
   const labelOf = useActionLabel();
   const refusalText = useRefusalText();
   const { resolve, isBusy, error } = useSyncActions();
-  const officers = useList('listUsers', { query: { role: 'recovery', limit: MAX_PAGE_SIZE } });
+  const officers = useRecoveryOfficers();
   const [edits, setEdits] = useState<Corrections>({});
   const values = { ...correctablesOf(write), ...edits };
   const propsOf = (field: keyof Corrections): { label: string; value: string; onChange(value: string): void } => ({
@@ -48,7 +49,14 @@ export function CorrectionSheet({ write, onClose }: { write: RecoveryWrite; onCl
       )}
       {(['outcome', 'notes', 'reason'] as const).map(
         (field) =>
-          field in values && <TextField key={field} multiline maxLength={MAX_NOTE_LENGTH} {...propsOf(field)} />,
+          field in values && (
+            <TextField
+              key={field}
+              multiline
+              maxLength={field === 'reason' ? MAX_REASON_LENGTH : MAX_NOTE_LENGTH}
+              {...propsOf(field)}
+            />
+          ),
       )}
       <ErrorNotice error={error} />
       <Button

@@ -55,12 +55,10 @@ function DocumentRow({ listed }: { listed: DocumentRecord }): ReactElement {
   );
 }
 
-/** The rows of a card, each under a line. */
-export function DocumentRows({ documents }: { documents: readonly DocumentRecord[] }): ReactElement[] {
-  return documents.map((document) => (
-    <Fragment key={document.id}>
-      <Divider />
-      <DocumentRow listed={document} />
-    </Fragment>
-  ));
-}
+/** A row of a card, under a line. */
+export const documentRow = (document: DocumentRecord): ReactElement => (
+  <Fragment key={document.id}>
+    <Divider />
+    <DocumentRow listed={document} />
+  </Fragment>
+);
