@@ -13,6 +13,8 @@ export const layout = {
   control: 48,
   /** From this width a list and its detail stand side by side. */
   wide: 768,
+  /** The shorter side of the smallest tablet. */
+  tablet: 600,
   readable: 680,
   listPane: 360,
 } as const;

@@ -122,4 +122,13 @@ test('empty lists say so, and offline do not claim to know', async ({ server, op
   await pill(page, en.loans.statuses.closed).click();
   await expectSound(page, en, en.common.unavailable.title);
   await expectAccessible(page);
+  await button(page, `${en.sync.title}: ${en.sync.offline}`).click();
+  await expectSound(page, en, en.sync.upToDate);
+  await expectAccessible(page);
+});
+
+test('Home’s main action is in view on the smallest phone', async ({ server, openAs }) => {
+  const page = await openAs(server.officer);
+  await expectSound(page, en, en.home.nothingYet);
+  await expect(button(page, 'New customer')).toBeInViewport({ ratio: 1 });
 });

@@ -18,14 +18,16 @@ interface Props {
 }
 
 export function ApplicationRow({ application, byNumber, onPress }: Props): ReactElement {
-  const { t } = useTranslation(['applications', 'common']);
+  const { t } = useTranslation(['applications', 'common', 'sync']);
   const format = useFormat();
   const { id, number, customer_name, product, amount, status, levels_done, required_levels } = application;
   const waited = useClock((now) => tatDaysOf({ ...application, steps: [] }, new Date(now).toISOString()));
   return (
     <ListRow
       title={byNumber ? number || t('unnumbered') : customer_name}
-      subtitle={joinParts(product && t(`common:products.${product}`), amount && format.money(amount))}
+      subtitle={
+        joinParts(product && t(`common:products.${product}`), amount && format.money(amount)) || t('sync:emptyDraft')
+      }
       onPress={onPress}
       trailing={
         <>

@@ -2,14 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useOnline } from '@/hooks/data';
-import { useMayCall } from '@/hooks/useMayCall';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** Draws nothing for a role that cannot add customers. */
-export function NewCustomerButton(): ReactElement | null {
+export function NewCustomerButton(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const online = useOnline();
-  if (!useMayCall('createCustomer')) return null;
   return (
     <Button
       icon="add"

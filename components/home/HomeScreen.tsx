@@ -10,6 +10,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { serverNow, useAccount, useCalendar, useRead } from '@/hooks/data';
+import { useMayCall } from '@/hooks/useMayCall';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Home } from '@/shared/contract/home';
 import { Counters } from './Counters';
@@ -24,9 +25,10 @@ export function HomeScreen(): ReactElement {
   const { user } = useAccount();
   const calendar = useCalendar();
   const read = useRead('getHome');
+  const mayCreate = useMayCall('createCustomer');
   const [name] = user.full_name.split(' ');
   return (
-    <Screen title={t('common:tabs.home')} read={read}>
+    <Screen title={t('common:tabs.home')} read={read} footer={mayCreate && <NewCustomerButton />}>
       <Text variant="display">{t(`greeting.${partOfDay(calendar.minuteOf(serverNow()))}`, { name })}</Text>
       <Loaded read={read}>
         {(home) => (
@@ -37,7 +39,6 @@ export function HomeScreen(): ReactElement {
           </>
         )}
       </Loaded>
-      <NewCustomerButton />
     </Screen>
   );
 }

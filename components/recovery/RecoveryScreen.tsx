@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { LoanScreen } from '@/components/loans/LoanScreen';
 import { Button } from '@/components/ui/Button';
 import { DataList } from '@/components/ui/DataList';
@@ -8,6 +9,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { ListDetail } from '@/components/ui/ListDetail';
 import { Pills } from '@/components/ui/Pills';
 import { Screen } from '@/components/ui/Screen';
+import { layout } from '@/constants/theme';
 import { useList } from '@/hooks/data';
 import { useAssignLoan } from '@/hooks/useAssignLoan';
 import type { OutcomeTarget } from '@/hooks/useOutcomeForm';
@@ -33,6 +35,9 @@ function WorkLists(): ReactElement {
   const asked = useLocalSearchParams().list;
   const name = WORK_LISTS.find((candidate) => candidate === asked) ?? 'today';
   const list = useList('getWorklist', { query: { list: name } });
+  // The strip's edge can fall between two pills and hide the last list. A tablet has room for them all.
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= layout.tablet;
   const assignment = useAssignLoan();
   const [target, setTarget] = useState<OutcomeTarget | null>(null);
   const renderCard = useCallback(
@@ -72,7 +77,7 @@ function WorkLists(): ReactElement {
         list={list}
         header={
           <>
-            <Pills scroll label={t('listFilter')} options={options} value={name} onChange={show} />
+            <Pills scroll={!isTablet} label={t('listFilter')} options={options} value={name} onChange={show} />
             <ErrorNotice error={assignment.error} />
           </>
         }

@@ -35,6 +35,8 @@ export function SyncScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <WriteCard write={item} isHeldBack={!item.refusal && !sendable.has(item)} />}
         contentContainerStyle={pageStyles.content}
+        // With no writes, nothing in it takes the focus, so a keyboard could not scroll it otherwise.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={unreadable.length > 0 ? <Unreadable count={unreadable.length} /> : null}
         ListEmptyComponent={unreadable.length > 0 ? null : empty}

@@ -19,7 +19,7 @@ interface ButtonProps {
   variant?: keyof typeof looks;
   icon?: IconName;
   busy?: boolean;
-  /** Disables the button, and says why underneath it. */
+  /** Disables the button, and says why above it. */
   disabledReason?: string | false | null;
   /** For a button whose reason is already on the screen. */
   disabled?: boolean;
@@ -33,6 +33,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { fill, ink } = looks[variant];
   return (
     <View style={styles.slot}>
+      {disabledReason ? <Reason text={disabledReason} /> : null}
       <Touchable
         onPress={onPress}
         disabled={disabled || busy}
@@ -46,7 +47,6 @@ export function Button(props: ButtonProps): ReactElement {
           {label}
         </Text>
       </Touchable>
-      {disabledReason ? <Reason text={disabledReason} /> : null}
     </View>
   );
 }
@@ -94,7 +94,7 @@ function Reason({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slot: { gap: space.xs, maxWidth: '100%', flexGrow: 1, flexShrink: 0 },
+  slot: { gap: space.sm, maxWidth: '100%', flexGrow: 1, flexShrink: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.sm },
   button: {
     minHeight: layout.control,

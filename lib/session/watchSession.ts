@@ -43,6 +43,7 @@ export function watchSession(): () => void {
       if (Math.abs(clockOffset - before.clockOffset) > NOTABLE_CLOCK_CHANGE_MS) void updateSession();
     }),
   ];
+  // Also after the read at launch, since another tab may have signed in or out before anyone listened.
   void restoreSession();
   return () => {
     clearInterval(timer);

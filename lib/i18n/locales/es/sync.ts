@@ -5,7 +5,7 @@ export const sync: typeof english = {
   offline: 'Sin conexión',
   offlineAsOf: 'Sin conexión — datos de {{time}}',
   staleAsOf: 'No se pudo actualizar — datos de {{time}}',
-  partial: 'Solo se muestra lo que hay en este dispositivo',
+  partial: 'Solo datos del dispositivo',
   noMatchHeld: 'No hay coincidencias en este dispositivo. Conéctese para buscar en todo.',
   preparing: 'Guardando su trabajo para usarlo sin conexión',
   waiting: '{{count}} en espera',
@@ -13,7 +13,7 @@ export const sync: typeof english = {
   parked_other: '{{count}} cambios requieren su atención',
   upToDate: 'Todo está enviado',
   mark: {
-    waiting: 'Pendiente de sincronizar',
+    waiting: 'Por enviar',
     parked: 'Sin sincronizar',
     heldBack: 'Espera a un cambio anterior',
   },
