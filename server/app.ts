@@ -26,7 +26,10 @@ const securityHeaders = helmet({
 
 const notFoundReply: express.RequestHandler = (_request, _response, next) => next(notFound());
 
-function api(context: Context): express.Router {
+/** The API calls under way. One goes on when its caller hangs up, so no open connection shows it. */
+export type CallsInHand = Set<Promise<void>>;
+
+function api(context: Context, inHand: CallsInHand): express.Router {
   const router = express.Router();
   router.use((request, response, next) => {
     // The time lets a phone correct its clock, and tells our reply from that of a Wi-Fi portal.
@@ -39,16 +42,21 @@ function api(context: Context): express.Router {
   });
   for (const route of routes) {
     const { method, path } = endpoints[route.name];
-    router[METHODS[method]](path, dispatch(context, route));
+    const answer = dispatch(context, route);
+    router[METHODS[method]](path, (request, response) => {
+      const call: Promise<void> = answer(request, response).finally(() => inHand.delete(call));
+      inHand.add(call);
+      return call;
+    });
   }
   return router.use(notFoundReply);
 }
 
 /** `webDir` holds the browser build. Without it only the API is served. */
-export function createApp(context: Context, webDir?: string): express.Express {
+export function createApp(context: Context, inHand: CallsInHand, webDir?: string): express.Express {
   const app = express().disable('etag').set('trust proxy', context.settings.trustProxy);
   app.use(securityHeaders);
-  app.use('/api', api(context));
+  app.use('/api', api(context, inHand));
   if (webDir) app.use(webApp(webDir));
   return app.use(notFoundReply, errorReplies(context.log));
 }

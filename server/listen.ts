@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { createApp } from './app';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createApp, type CallsInHand } from './app';
 import type { Context } from './context';
 import { describeError } from './db/errors';
 import { startUpkeep } from './db/upkeep';
@@ -21,7 +22,8 @@ export interface RunningServer {
 export async function listen(context: Context, webDir?: string): Promise<RunningServer> {
   checkDocumentSettings(context.settings);
   const { host, port } = context.settings;
-  const server = createApp(context, webDir).listen(port, host);
+  const inHand: CallsInHand = new Set();
+  const server = createApp(context, inHand, webDir).listen(port, host);
   await once(server, 'listening').catch((error: unknown) => {
     throw new OperatorError(`Cannot listen on HOST ${host} and PORT ${port}: ${describeError(error).message}`);
   });
@@ -31,10 +33,10 @@ export async function listen(context: Context, webDir?: string): Promise<Running
 
   async function stop(): Promise<void> {
     const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
-    const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const overdue = sleep(SHUTDOWN_GRACE_MS, null, { ref: false }).then(() => server.closeAllConnections());
     await once(server.close(), 'close');
     clearInterval(sweep);
-    clearTimeout(deadline);
+    await Promise.race([Promise.allSettled(inHand), overdue]);
     await Promise.all(background.map((work) => work.stop()));
   }
 

@@ -15,7 +15,10 @@ export function bodyReader(limit = MEGABYTE): BodyReader {
       if ((error as { status?: number }).status !== 413) throw new Problem(400, 'body_unreadable');
       throw new Problem(413, 'body_too_large', { params: { megabytes: Math.floor(limit / MEGABYTE) } });
     }
-    return Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+    if (Buffer.isBuffer(request.body)) return request.body;
+    // Once the caller has hung up, the reader skips the body without an error. `is` gives null when none was sent.
+    if (request.is('*/*') !== null) throw new Problem(400, 'body_unreadable');
+    return Buffer.alloc(0);
   };
 }
 

@@ -25,7 +25,10 @@ function queryOf(request: express.Request): object {
 }
 
 /** The way of every request: token, role, validation, then the handler, in one transaction if it writes. */
-export function dispatch(context: Context, route: Route): express.RequestHandler {
+export function dispatch(
+  context: Context,
+  route: Route,
+): (request: express.Request, response: express.Response) => Promise<void> {
   const endpoint: Endpoint = endpoints[route.name];
   const readBody = bodyReader(endpoint.bodyLimit);
   const { status = 200 } = endpoint;
