@@ -86,13 +86,7 @@ export function PlanEditor({ read, loan, action }: Props): ReactElement {
         <LoanHeading loan={loan} />
       </Card>
       <Field label={t('fields.type')}>
-        <Pills
-          scroll
-          label={t('fields.type')}
-          options={typeOptions}
-          value={text.type}
-          onChange={(type) => change({ type })}
-        />
+        <Pills label={t('fields.type')} options={typeOptions} value={text.type} onChange={(type) => change({ type })} />
       </Field>
       <Warnings warnings={warnings} />
       {text.type === 'visit' && (

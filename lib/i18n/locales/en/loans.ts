@@ -28,7 +28,7 @@ export const loans = {
     title: 'Schedule',
     all: 'All {{total}}',
     part: 'Installments {{from}} to {{to}} of {{total}}',
-    split: 'Principal {{principal}} · interest {{interest}}',
+    split: 'Principal\u00A0{{principal}} · interest\u00A0{{interest}}',
     paid: 'Paid {{day}}',
     settled: 'Settled',
     overdue: 'Overdue',

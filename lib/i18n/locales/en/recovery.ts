@@ -105,7 +105,7 @@ export const recovery = {
       restructure: 'Restructure for {{name}}',
       legal: 'Legal action: {{name}}',
     },
-    arrears: 'Arrears {{amount}}',
+    arrears: 'Arrears\u00A0{{amount}}',
     calls_one: '{{count}} call in the last 7 days',
     calls_other: '{{count}} calls in the last 7 days',
     completes: 'Completes the action planned for {{day}}.',

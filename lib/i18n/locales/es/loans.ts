@@ -30,7 +30,7 @@ export const loans: typeof english = {
     title: 'Plan de pagos',
     all: 'Ver las {{total}}',
     part: 'Cuotas {{from}} a {{to}} de {{total}}',
-    split: 'Capital {{principal}} · interés {{interest}}',
+    split: 'Capital\u00A0{{principal}} · interés\u00A0{{interest}}',
     paid: 'Pagada {{day}}',
     settled: 'Liquidada',
     overdue: 'Vencida',

@@ -104,7 +104,7 @@ export const recovery: typeof english = {
       restructure: 'Reestructuración de {{name}}',
       legal: 'Vía legal: {{name}}',
     },
-    arrears: 'Atrasos {{amount}}',
+    arrears: 'Atrasos\u00A0{{amount}}',
     calls_one: '{{count}} llamada en 7 días',
     calls_other: '{{count}} llamadas en 7 días',
     completes: 'Completa la gestión prevista para el {{day}}.',

@@ -13,7 +13,7 @@ export const sync: typeof english = {
   parked_other: '{{count}} cambios requieren su atención',
   upToDate: 'Todo está enviado',
   mark: {
-    waiting: 'Por enviar',
+    waiting: 'Por sincronizar',
     parked: 'Sin sincronizar',
     heldBack: 'Espera a un cambio anterior',
   },
