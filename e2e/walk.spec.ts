@@ -132,3 +132,14 @@ test('Home’s main action is in view on the smallest phone', async ({ server, o
   await expectSound(page, en, en.home.nothingYet);
   await expect(button(page, 'New customer')).toBeInViewport({ ratio: 1 });
 });
+
+test('the keyboard reaches nothing on a tab that is not shown', async ({ server, openAs }) => {
+  await overdueLoan(server, LONG_NAME, { assignee: server.recovery });
+  const page = await openAs(server.recovery);
+  await tab(page, 'Recovery').click();
+  await expectSound(page, en, LONG_NAME);
+  await tab(page, 'Home').click();
+  await button(page, en.recovery.month.open).focus();
+  await page.keyboard.press('Tab');
+  await expect(tab(page, 'Home')).toBeFocused();
+});

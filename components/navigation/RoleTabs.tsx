@@ -1,13 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveTabBarContext } from '@/components/ui/aboveTabBar';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { preloadSheetPanel } from '@/components/ui/loadSheetPanel';
 import { colors, space, typography } from '@/constants/theme';
 import { useAccount } from '@/hooks/data';
+import { useAfterLaunch } from '@/hooks/useAfterLaunch';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Role } from '@/shared/contract/endpoint';
+import { TabPage } from './TabPage';
 
 interface Tab {
   route: string;
@@ -25,6 +28,9 @@ const TABS: readonly Tab[] = [
   { route: 'recovery', title: 'recovery', icons: ['flag-outline', 'flag'], only: 'recovery' },
 ];
 
+/** Where each role goes first. It is drawn ahead, out of sight. */
+const WORK_TABS: Record<Role, string> = { officer: 'customers', approver: 'approvals', recovery: 'recovery' };
+
 const BAR_HEIGHT = 58;
 const TIGHT_BELOW = 360;
 
@@ -33,10 +39,15 @@ export function RoleTabs(): ReactElement {
   const { user } = useAccount();
   const isTight = useWindowDimensions().width < TIGHT_BELOW;
   const { bottom } = useSafeAreaInsets();
+  const isAfterLaunch = useAfterLaunch();
+  useEffect(() => {
+    if (isAfterLaunch) preloadSheetPanel();
+  }, [isAfterLaunch]);
   return (
     <AboveTabBarContext value>
       <Tabs
         safeAreaInsets={{ left: 0, right: 0 }}
+        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: colors.primary,
@@ -52,6 +63,7 @@ export function RoleTabs(): ReactElement {
               name={route}
               options={{
                 title: t(`tabs.${title}`),
+                lazy: !(isAfterLaunch && route === WORK_TABS[user.role]),
                 tabBarIcon: ({ focused }) => (
                   <Icon name={icons[focused ? 1 : 0]} size={22} tone={focused ? 'primary' : 'neutral'} />
                 ),

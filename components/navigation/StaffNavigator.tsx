@@ -1,26 +1,17 @@
 import { Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SessionWarning } from '@/components/sync/SessionWarning';
-import { preloadSheetPanel } from '@/components/ui/loadSheetPanel';
 import { colors } from '@/constants/theme';
 import { useSession } from '@/hooks/data';
 
 /** Each `Screen` draws its own header. */
 const stackOptions = { headerShown: false, contentStyle: { backgroundColor: colors.page } } as const;
 
-/** Long enough for the first screen to have drawn. */
-const PRELOAD_AFTER_MS = 500;
-
 /** Everything behind Sign-in. */
 export function StaffNavigator(): ReactElement | null {
   const { user } = useSession();
-
-  useEffect(() => {
-    const timer = setTimeout(preloadSheetPanel, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   // The guard removes these screens a moment after the session ends, and they cannot draw without one.
   if (!user) return null;
