@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Loading } from '@/components/ui/Loaded';
+import { LoadFailure, Loading } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Read } from '@/hooks/data';
 import { usePdf } from '@/hooks/useDocuments';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { UnreachableError } from '@/lib/api';
 import { SHARE_ACTION } from '@/lib/documents/pdfFile';
@@ -35,23 +33,6 @@ function ShareBar({ file, isKept }: { file: PdfFile; isKept: boolean }): ReactEl
   );
 }
 
-function NotOpened({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
-  const errorText = useErrorText();
-  const retry = <Button variant="secondary" icon="refresh" label={t('common:retry')} onPress={onRetry} />;
-  return error instanceof UnreachableError && !error.timedOut ? (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="warning"
-      title={t('common:unavailable.title')}
-      text={t('common:unavailable.text')}
-      action={retry}
-    />
-  ) : (
-    <EmptyState icon="alert-circle" tone="danger" title={t('viewer.failed')} text={errorText(error)} action={retry} />
-  );
-}
-
 /** The screen of a document that is ready. */
 export function PdfViewer({ document, read }: { document: DocumentRecord; read: Read<unknown> }): ReactElement {
   const { t } = useTranslation('documents');
@@ -60,7 +41,14 @@ export function PdfViewer({ document, read }: { document: DocumentRecord; read: 
   return (
     <Screen back title={t(`kinds.${document.kind}`)} read={read} scroll={false} footer={footer}>
       {pdf.status === 'loading' && <Loading />}
-      {pdf.status === 'error' && <NotOpened error={pdf.error} onRetry={pdf.retry} />}
+      {pdf.status === 'error' && (
+        <LoadFailure
+          isOffline={pdf.error instanceof UnreachableError && !pdf.error.timedOut}
+          error={pdf.error}
+          title={t('viewer.failed')}
+          onRetry={pdf.retry}
+        />
+      )}
       {pdf.status === 'ready' && <PdfPages file={pdf.file} onError={pdf.fail} />}
     </Screen>
   );

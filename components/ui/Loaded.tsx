@@ -18,24 +18,41 @@ export function Loaded<Data>({ read, children }: Props<Data>): ReactNode {
 }
 
 export function NotLoaded({ read }: { read: Read<unknown> }): ReactElement {
+  if (read.status === 'loading') return <Loading />;
+  return (
+    <LoadFailure isOffline={read.status === 'unavailable'} error={read.error} onRetry={() => void read.refetch()} />
+  );
+}
+
+interface FailureProps {
+  /** The device has no copy, and cannot fetch one. */
+  isOffline: boolean;
+  error: unknown;
+  /** Of an error. */
+  title?: string;
+  onRetry: () => void;
+}
+
+export function LoadFailure({ isOffline, error, title, onRetry }: FailureProps): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  if (read.status === 'loading') return <Loading />;
-
-  const retry = <Button variant="secondary" icon="refresh" label={t('retry')} onPress={() => void read.refetch()} />;
-  if (read.status === 'unavailable') {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('unavailable.title')}
-        text={t('unavailable.text')}
-        action={retry}
-      />
-    );
-  }
-  return (
-    <EmptyState icon="alert-circle" tone="danger" title={t('loadFailed')} text={errorText(read.error)} action={retry} />
+  const retry = <Button variant="secondary" icon="refresh" label={t('retry')} onPress={onRetry} />;
+  return isOffline ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="warning"
+      title={t('unavailable.title')}
+      text={t('unavailable.text')}
+      action={retry}
+    />
+  ) : (
+    <EmptyState
+      icon="alert-circle"
+      tone="danger"
+      title={title ?? t('loadFailed')}
+      text={errorText(error)}
+      action={retry}
+    />
   );
 }
 
