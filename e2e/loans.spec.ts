@@ -68,6 +68,27 @@ test('a payment whose answer is lost is not recorded again', async ({ server, op
   expect((await server.officer.call('getLoan', { id: loan.id })).payments).toHaveLength(1);
 });
 
+test('a payment whose answer is lost shows on the loan, also when the app never went offline', async ({
+  server,
+  openAs,
+}) => {
+  const loan = await overdueLoan(server, 'Tomas Novak');
+  const page = await openAs(server.officer, `/loans/${loan.id}`);
+  await page.route('**/payments', async (route) => {
+    // A return to the app reads the loan again, and that answer shows that the server is there.
+    const reread = page.waitForEvent('requestfinished', (request) => request.url().endsWith(`/loans/${loan.id}`));
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await reread;
+    await route.fetch();
+    await route.abort();
+  });
+
+  await typePayment(page, '400');
+  await button(sheet(page), 'Save payment').click();
+
+  await expect(text(sheet(page), 'A payment of 400.00 was recorded')).toBeVisible();
+});
+
 test('the whole schedule closes the loan, a cent more is refused, and a reversal reopens it', async ({
   server,
   openAs,

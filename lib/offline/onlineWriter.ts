@@ -1,4 +1,4 @@
-import { ApiError, isRefusal } from '@/lib/api/errors';
+import { isRefusal } from '@/lib/api/errors';
 import { endpoints, type Call, type EndpointName, type Reply } from '@/shared/contract';
 import { applicationDetailSchema, type ApplicationDetail } from '@/shared/contract/applications';
 import { loanDetailSchema, type LoanDetail } from '@/shared/contract/loans';
@@ -36,7 +36,8 @@ export class OnlineWriter<Name extends EndpointName> {
       return reply;
     } catch (error) {
       if (isRefusal(error)) this.attempts.delete(identity);
-      if (error instanceof ApiError && error.status === 409) this.onServerChanged();
+      // A write whose fate is unknown may have landed, and the screen must show that before the user makes it anew.
+      if (!isRefusal(error) || error.status === 409) this.onServerChanged();
       throw error;
     }
   }
