@@ -49,7 +49,6 @@ export function ListSection<Item extends { id: string }>({
     <Section name={name} count={items.length}>
       <FirstFew
         items={items}
-
         renderItem={(item) => (
           <Fragment key={item.id}>
             <Divider />

@@ -61,7 +61,6 @@ export function startAutoSync(workspace: Workspace, connection: Connection, onSe
   const isOnline = (): boolean => connection.getState().isOnline;
 
   const refreshing: Job = new Job(async () => {
-    await workspace.preloadWorkLists();
     if (!isOnline()) return;
     await workingSet.refresh();
     // It also has the one count of the Recovery tab that the working set cannot give.

@@ -23,7 +23,6 @@ import { MANIFEST_KEY, WorkingSet, type Manifest } from './workingSet';
 
 /** Home and the work lists cannot be rebuilt from the working set alone. */
 const PINNED_READS = ['getHome', 'getWorklist'] as const;
-const WORK_READS = ['getWorklist', 'listApprovalQueue'] as const;
 
 /** All that one account keeps on this device, and the writes that work offline. It knows nothing of React. */
 export class Workspace {
@@ -52,11 +51,6 @@ export class Workspace {
     await Promise.all([this.cache.open(), this.outbox.reload()]);
     // With Home in memory, the first screen is drawn once.
     await this.cache.load([MANIFEST_KEY, keyPrefixOf('getHome')]);
-  }
-
-  /** Reads the lists that a day's work starts from into memory, so that the first tap finds them there. */
-  preloadWorkLists(): Promise<void> {
-    return this.cache.load(WORK_READS.flatMap((name) => this.cache.keysOf(keyPrefixOf(name))));
   }
 
   close(): void {
